@@ -1,0 +1,18 @@
+import type { CalendarDate, IsoInstant } from './calendarDate';
+
+export const GOAL_TYPES = ['retirement', 'house', 'fire', 'custom'] as const;
+export type GoalType = (typeof GOAL_TYPES)[number];
+
+export interface Goal {
+  id: string;
+  name: string;
+  type: GoalType;
+  targetPence: number;
+  targetDate: CalendarDate;
+  annualSpendPence: number | null;
+  /** Null means exactly the required monthly amount. */
+  chosenMonthlyPence: number | null;
+  /** Null means the growth rate in the settings. */
+  growthRatePct: number | null;
+  createdAt: IsoInstant;
+}

@@ -1,0 +1,11 @@
+export const MAX_BALANCE_PENCE = 100_000_000_000;
+export const MIN_TARGET_PENCE = 100;
+export const MAX_TARGET_PENCE = 10_000_000_000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_QUANTITY_DECIMAL_PLACES = 18;
+export const MIN_GROWTH_RATE_PCT = -10;
+export const MAX_GROWTH_RATE_PCT = 20;
+export const MIN_AGE = 16;
+export const MAX_AGE = 99;
+export const MAX_TARGET_MONTH_COUNT = 70 * 12;

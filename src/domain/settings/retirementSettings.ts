@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const retirementSettingsShape = {
+  monthlyPensionPence: z.int().nonnegative().default(0),
+};

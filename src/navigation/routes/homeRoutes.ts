@@ -1,0 +1,7 @@
+import type { RouteTable } from './routeTable';
+
+export type HomeParamList = {
+  ChangeBreakdown: undefined;
+};
+
+export const homeRoutes: RouteTable<HomeParamList> = {};

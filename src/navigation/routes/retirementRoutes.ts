@@ -1,0 +1,8 @@
+import type { RouteTable } from './routeTable';
+
+export type RetirementParamList = {
+  Retirement: undefined;
+  MonteCarlo: { subject?: 'goal' | 'retirement' } | undefined;
+};
+
+export const retirementRoutes: RouteTable<RetirementParamList> = {};

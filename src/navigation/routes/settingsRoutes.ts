@@ -1,0 +1,7 @@
+import type { RouteTable } from './routeTable';
+
+export type SettingsParamList = {
+  RestoreBackup: undefined;
+};
+
+export const settingsRoutes: RouteTable<SettingsParamList> = {};

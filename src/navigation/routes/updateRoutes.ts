@@ -1,0 +1,11 @@
+import type { RouteTable } from './routeTable';
+
+export type UpdateParamList = {
+  BulkUpdate: undefined;
+  RecurringContributionForm: {
+    holdingId: string;
+    recurringContributionId?: string;
+  };
+};
+
+export const updateRoutes: RouteTable<UpdateParamList> = {};

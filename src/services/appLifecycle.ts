@@ -1,0 +1,7 @@
+/** iOS reports `inactive` during a Face ID prompt and in the app switcher. */
+export type AppLifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (state: AppLifecycleState) => void): () => void;
+}

@@ -1,0 +1,7 @@
+/** `farthing://` URLs from widgets, notifications and other apps. */
+export interface DeepLinks {
+  /** Returns the URL that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (url: string) => void): () => void;
+}

@@ -1,0 +1,6 @@
+export type HapticIntent =
+  'tick' | 'selection' | 'toggle' | 'success' | 'error';
+
+export interface Haptics {
+  trigger(intent: HapticIntent): void;
+}
