@@ -1,0 +1,13 @@
+const { configure } = require('@testing-library/react-native');
+const { setUpTests } = require('react-native-reanimated');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });

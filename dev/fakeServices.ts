@@ -1,0 +1,80 @@
+import type { Services } from '../src/services/services';
+import type { SqlDriver } from '../src/services/sqlDriver';
+import {
+  createFakeAppLifecycle,
+  type FakeAppLifecycle,
+} from './fakeAppLifecycle';
+import { createFakeAppWindow, type FakeAppWindow } from './fakeAppWindow';
+import {
+  createFakeAuthentication,
+  type FakeAuthentication,
+} from './fakeAuthentication';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import {
+  createFakeConnectivity,
+  type FakeConnectivity,
+} from './fakeConnectivity';
+import { FakeDatePicker } from './FakeDatePicker';
+import { createFakeDeepLinks, type FakeDeepLinks } from './fakeDeepLinks';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import {
+  createFakeNotifications,
+  type FakeNotifications,
+} from './fakeNotifications';
+import { createFakePriceSource, type FakePriceSource } from './fakePriceSource';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
+import {
+  createFakeWidgetPublisher,
+  type FakeWidgetPublisher,
+} from './fakeWidgetPublisher';
+import {
+  createFaultInjectingSqlDriver,
+  type FaultInjectingSqlDriver,
+} from './faultInjectingSqlDriver';
+
+export interface FakeServices extends Services {
+  appLifecycle: FakeAppLifecycle;
+  appWindow: FakeAppWindow;
+  authentication: FakeAuthentication;
+  billing: FakeBilling;
+  clock: FakeClock;
+  connectivity: FakeConnectivity;
+  deepLinks: FakeDeepLinks;
+  files: FakeFiles;
+  haptics: FakeHaptics;
+  keyValueStorage: FakeStorage;
+  notifications: FakeNotifications;
+  priceSource: FakePriceSource;
+  secureStorage: FakeStorage;
+  sqlDriver: FaultInjectingSqlDriver;
+  widgetPublisher: FakeWidgetPublisher;
+}
+
+/** SQLite and WebCrypto are real. Every other service is a controllable fake. */
+export function createFakeServices(
+  sqlDriver: SqlDriver,
+  clock: FakeClock = createFakeClock(),
+): FakeServices {
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    appWindow: createFakeAppWindow(),
+    authentication: createFakeAuthentication(),
+    billing: createFakeBilling(),
+    clock,
+    connectivity: createFakeConnectivity(),
+    crypto,
+    DatePicker: FakeDatePicker,
+    deepLinks: createFakeDeepLinks(),
+    files: createFakeFiles(clock),
+    generateId: () => crypto.randomUUID(),
+    haptics: createFakeHaptics(),
+    keyValueStorage: createFakeStorage(),
+    notifications: createFakeNotifications(),
+    priceSource: createFakePriceSource(clock),
+    secureStorage: createFakeStorage(),
+    sqlDriver: createFaultInjectingSqlDriver(sqlDriver),
+    widgetPublisher: createFakeWidgetPublisher(),
+  };
+}
