@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from '../appLifecycle';
+
+export const appLifecycle: AppLifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'unknown' && state !== 'extension') {
+        listener(state);
+      }
+    });
+    return () => subscription.remove();
+  },
+};
