@@ -11,6 +11,9 @@ import Share from 'react-native-share';
 
 import type { Files, OutgoingFile } from '../files';
 
+// Hermes provides TextEncoder, but React Native's types omit it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 const { fs } = ReactNativeBlobUtil;
 const SHARED_DIRECTORY = `${fs.dirs.CacheDir}/shared`;
 const LOCAL_COPY_NAME = 'picked-file';
