@@ -32,7 +32,16 @@ export interface Entry {
   sequence: number;
   /** Signed decimal string. Null on a manual holding. */
   quantityDelta: string | null;
-  /** Shared by the withdrawal and the contribution of a transfer. */
+  /** Unit price on `date`. Null on a manual holding and before any price. */
+  priceGbp: string | null;
+  /**
+   * Signed change that the entry makes to the holding's value, derived from the
+   * entries before it. A repayment is negative, because it lowers the debt.
+   */
+  changePence: number;
+  /** True on a `removed` entry that takes out everything in the holding. */
+  isClosing: boolean;
+  /** Shared by both entries of a transfer. Null once either holding is deleted. */
   transferId: string | null;
   /**
    * Tax treatment of the other holding in a transfer. Stored so that allowance

@@ -1,0 +1,52 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Holding } from '../domain/holding';
+import { selectRows, toSqlList } from './bulkRows';
+import type { Executor } from './database';
+import { holdings } from './schema';
+
+/** Oldest first, closed holdings included. */
+export function listHoldings(executor: Executor): Promise<Holding[]> {
+  return selectRows(executor, holdings, sql`ORDER BY created_at, rowid`);
+}
+
+export function listHoldingsById(
+  executor: Executor,
+  holdingIds: readonly string[],
+): Promise<Holding[]> {
+  return selectRows(
+    executor,
+    holdings,
+    sql`WHERE id IN ${toSqlList(holdingIds)}`,
+  );
+}
+
+/** Also deletes the holdings' entries and recurring contributions. */
+export async function deleteHoldings(
+  executor: Executor,
+  holdingIds: readonly string[],
+): Promise<void> {
+  await executor.delete(holdings).where(sql`id IN ${toSqlList(holdingIds)}`);
+}
+
+export async function moveHoldingsToGoal(
+  executor: Executor,
+  fromGoalId: string,
+  toGoalId: string,
+): Promise<void> {
+  await executor
+    .update(holdings)
+    .set({ goalId: toGoalId })
+    .where(eq(holdings.goalId, fromGoalId));
+}
+
+export async function updateHoldingGoal(
+  executor: Executor,
+  holdingId: string,
+  changes: Partial<Pick<Holding, 'goalId' | 'countsTowardGoal'>>,
+): Promise<void> {
+  await executor
+    .update(holdings)
+    .set(changes)
+    .where(eq(holdings.id, holdingId));
+}
