@@ -29,3 +29,19 @@ export async function insertGoal(
 ): Promise<void> {
   await executor.insert(goals).values(goal);
 }
+
+export async function updateGoalFields(
+  executor: Executor,
+  goalId: string,
+  changes: Partial<Omit<Goal, 'id' | 'createdAt'>>,
+): Promise<void> {
+  await executor.update(goals).set(changes).where(eq(goals.id, goalId));
+}
+
+/** Rejects while a holding still belongs to the goal. */
+export async function deleteGoalById(
+  executor: Executor,
+  goalId: string,
+): Promise<void> {
+  await executor.delete(goals).where(eq(goals.id, goalId));
+}

@@ -16,3 +16,9 @@ export interface Goal {
   growthRatePct: number | null;
   createdAt: IsoInstant;
 }
+
+/** The fields that the user sets in the goal form. */
+export type GoalDetails = Omit<Goal, 'id' | 'createdAt' | 'chosenMonthlyPence'>;
+
+/** Years of spending in a FIRE target, which is a 4% withdrawal rate. */
+export const ANNUAL_SPEND_MULTIPLE = 25;

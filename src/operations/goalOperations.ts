@@ -1,0 +1,162 @@
+import type { Executor } from '../db/database';
+import {
+  deleteGoalById,
+  findGoal,
+  insertGoal,
+  updateGoalFields,
+} from '../db/goalRepository';
+import {
+  listHoldings,
+  listHoldingsById,
+  updateHoldingGoal,
+} from '../db/holdingRepository';
+import { toCalendarDate } from '../domain/calendarDate';
+import type { Goal, GoalDetails } from '../domain/goal';
+import {
+  assertTargetDateInRange,
+  goalAmountsSchema,
+  goalDetailsSchema,
+  resolveGoalInclusion,
+} from '../domain/goalRules';
+import type { Holding } from '../domain/holding';
+import { isGoalInclusionAmbiguous } from '../domain/holdingRules';
+import type { OperationContext, Undoable } from './operation';
+
+export interface GoalInput {
+  details: GoalDetails;
+  /** Holdings of other goals to move to this one. */
+  holdingIds?: readonly string[];
+}
+
+async function requireGoal(executor: Executor, goalId: string): Promise<Goal> {
+  const goal = await findGoal(executor, goalId);
+  if (goal === null) {
+    throw new Error(`No goal has goalId "${goalId}"`);
+  }
+  return goal;
+}
+
+async function listGoalHoldings(
+  executor: Executor,
+  goalId: string,
+): Promise<Holding[]> {
+  const holdings = await listHoldings(executor);
+  return holdings.filter(holding => holding.goalId === goalId);
+}
+
+async function assignHoldings(
+  executor: Executor,
+  holdings: readonly Holding[],
+  goal: Goal,
+): Promise<void> {
+  for (const holding of holdings) {
+    const { type } = await requireGoal(executor, holding.goalId);
+    await updateHoldingGoal(executor, holding.id, {
+      goalId: goal.id,
+      countsTowardGoal: resolveGoalInclusion(holding, type, goal.type),
+    });
+  }
+}
+
+export async function addGoal(
+  { database, clock, generateId }: OperationContext,
+  { details, holdingIds = [] }: GoalInput,
+): Promise<Goal> {
+  const goal: Goal = {
+    ...goalDetailsSchema.parse(details),
+    id: generateId(),
+    chosenMonthlyPence: null,
+    createdAt: clock.now().toISOString(),
+  };
+  assertTargetDateInRange(goal.targetDate, toCalendarDate(goal.createdAt));
+
+  await database.transaction(async executor => {
+    await insertGoal(executor, goal);
+    const holdings = await listHoldingsById(executor, holdingIds);
+    await assignHoldings(executor, holdings, goal);
+  });
+  return goal;
+}
+
+/** Accepts a past `targetDate` as long as it is unchanged. */
+export async function updateGoal(
+  { database, clock }: OperationContext,
+  { goalId, details, holdingIds = [] }: GoalInput & { goalId: string },
+): Promise<void> {
+  const changes = goalDetailsSchema.parse(details);
+
+  await database.transaction(async executor => {
+    const goal = await requireGoal(executor, goalId);
+    if (changes.targetDate !== goal.targetDate) {
+      assertTargetDateInRange(changes.targetDate, toCalendarDate(clock.now()));
+    }
+    const retypedHoldings = (await listGoalHoldings(executor, goalId)).filter(
+      holding =>
+        isGoalInclusionAmbiguous(holding, goal.type) !==
+        isGoalInclusionAmbiguous(holding, changes.type),
+    );
+    const movedHoldings = await listHoldingsById(executor, holdingIds);
+    // Runs first, because it reads the goal's previous type.
+    await assignHoldings(executor, [...retypedHoldings, ...movedHoldings], {
+      ...goal,
+      ...changes,
+    });
+    await updateGoalFields(executor, goalId, changes);
+  });
+}
+
+/** Needs a different goal as its destination, so the last goal always stays. */
+export async function deleteGoal(
+  { database }: OperationContext,
+  { goalId, destinationGoalId }: { goalId: string; destinationGoalId: string },
+): Promise<Undoable> {
+  if (destinationGoalId === goalId) {
+    throw new RangeError(
+      `destinationGoalId must differ from goalId "${goalId}"`,
+    );
+  }
+  return database.transaction(async executor => {
+    const goal = await requireGoal(executor, goalId);
+    const destination = await requireGoal(executor, destinationGoalId);
+    const holdings = await listGoalHoldings(executor, goalId);
+    await assignHoldings(executor, holdings, destination);
+    await deleteGoalById(executor, goalId);
+    return { undo: context => restoreGoal(context, goal, holdings) };
+  });
+}
+
+function restoreGoal(
+  { database }: OperationContext,
+  goal: Goal,
+  holdings: readonly Holding[],
+): Promise<void> {
+  return database.transaction(async executor => {
+    await insertGoal(executor, goal);
+    for (const { id, goalId, countsTowardGoal } of holdings) {
+      await updateHoldingGoal(executor, id, { goalId, countsTowardGoal });
+    }
+  });
+}
+
+/** An omitted amount is left unchanged. */
+export async function setGoalAmounts(
+  { database }: OperationContext,
+  input: { goalId: string } & Partial<
+    Pick<Goal, 'annualSpendPence' | 'chosenMonthlyPence'>
+  >,
+): Promise<void> {
+  const amounts = goalAmountsSchema.parse(input);
+  await database.transaction(executor =>
+    updateGoalFields(executor, input.goalId, amounts),
+  );
+}
+
+export function setCountsTowardGoal(
+  { database }: OperationContext,
+  input: { holdingId: string; countsTowardGoal: boolean },
+): Promise<void> {
+  const { holdingId, countsTowardGoal } = input;
+  return database.transaction(executor =>
+    updateHoldingGoal(executor, holdingId, { countsTowardGoal }),
+  );
+}
