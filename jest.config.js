@@ -14,6 +14,11 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  '@exodus/bytes',
+  'ensure-string',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
 ];
 
 module.exports = {
@@ -26,6 +31,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/{src,dev,scripts,benchmarks,__tests__}/**/*.test.ts',
       ],
+      transformIgnorePatterns,
     },
     {
       displayName: 'app',
@@ -39,9 +45,7 @@ module.exports = {
         '@shopify/flash-list/jestSetup.js',
       ],
       setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`],
-      transformIgnorePatterns: [
-        `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
-      ],
+      transformIgnorePatterns,
     },
   ],
 };

@@ -3,8 +3,7 @@ import { TextInput } from 'react-native';
 
 import { isCalendarDate } from '../src/domain/calendarDate';
 import type { DatePickerProps } from '../src/services/datePicker';
-
-export const DATE_PICKER_TEST_ID = 'date-picker';
+import { DATE_PICKER_TEST_ID } from './datePickerTestId';
 
 /**
  * Takes a date as `YYYY-MM-DD` text and then closes, as the Android dialog

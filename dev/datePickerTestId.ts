@@ -1,0 +1,1 @@
+export const DATE_PICKER_TEST_ID = 'date-picker';

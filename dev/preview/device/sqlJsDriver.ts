@@ -1,0 +1,83 @@
+import { get, set } from 'idb-keyval';
+import initializeSqlJs, { type Database } from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlValue,
+} from '../../../src/services/sqlDriver';
+
+const DATABASE_KEY = 'database';
+const TRANSACTION_START_PATTERN = /^\s*begin\b/i;
+const TRANSACTION_END_PATTERN = /^\s*(commit|rollback(?! to))\b/i;
+const PRAGMA_ASSIGNMENT_PATTERN = /^\s*pragma\s+\w+\s*=/i;
+const SELECT_PATTERN = /^\s*select\b/i;
+
+export interface SqlJsDriver extends SqlDriver {
+  /** Runs `callback` in memory, then saves the database once. */
+  batchWrites(callback: () => Promise<void>): Promise<void>;
+}
+
+/** SQLite in WebAssembly. Each commit is saved to IndexedDB. */
+export async function createSqlJsDriver(): Promise<SqlJsDriver> {
+  const [sqlJs, savedBytes] = await Promise.all([
+    initializeSqlJs({ locateFile: () => sqlWasmUrl }),
+    get<Uint8Array>(DATABASE_KEY),
+  ]);
+  let sqlite = new sqlJs.Database(savedBytes);
+  let isBatching = false;
+
+  const saveDatabase = async (pragmas: string[] = []): Promise<void> => {
+    if (!isBatching) {
+      // `export` reopens the connection, which resets its pragmas.
+      const bytes = sqlite.export();
+      pragmas.forEach(pragma => sqlite.run(pragma));
+      await set(DATABASE_KEY, bytes);
+    }
+  };
+
+  return {
+    open: async () => createConnection(sqlite, saveDatabase),
+    async deleteDatabase() {
+      sqlite.close();
+      sqlite = new sqlJs.Database();
+      await saveDatabase();
+    },
+    async batchWrites(callback) {
+      isBatching = true;
+      await callback();
+      isBatching = false;
+      await saveDatabase();
+    },
+  };
+}
+
+function createConnection(
+  sqlite: Database,
+  saveDatabase: (pragmas: string[]) => Promise<void>,
+): SqlConnection {
+  const pragmas: string[] = [];
+  let isInTransaction = false;
+  return {
+    async execute(sql, parameters = []) {
+      if (TRANSACTION_END_PATTERN.test(sql)) {
+        isInTransaction = false;
+      }
+      const rows = sqlite.exec(sql, parameters)[0]?.values ?? [];
+      isInTransaction ||= TRANSACTION_START_PATTERN.test(sql);
+      if (!isInTransaction && !SELECT_PATTERN.test(sql)) {
+        if (PRAGMA_ASSIGNMENT_PATTERN.test(sql)) {
+          pragmas.push(sql);
+        }
+        await saveDatabase(pragmas);
+      }
+      return rows as SqlValue[][];
+    },
+    async close() {
+      if (isInTransaction) {
+        sqlite.run('ROLLBACK');
+      }
+    },
+  };
+}

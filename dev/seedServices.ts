@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { openDatabase } from '../src/db/database';
+import type { Settings } from '../src/domain/settings/settings';
+import type { OperationContext } from '../src/operations/operation';
+import type { Services } from '../src/services/services';
+import { PURCHASED_ENTITLEMENT } from './fakeBilling';
+import type { FakeServices } from './fakeServices';
+import { loadScenario, SCENARIO_NAMES } from './scenarios/loadScenario';
+
+const SETTINGS_STORAGE_KEY = 'settings';
+
+export interface SeedOptions {
+  /** One of `SCENARIO_NAMES`. */
+  scenario?: string;
+  /** Writes records with the app's operations, after `scenario` has loaded. */
+  seed?(context: OperationContext): Promise<unknown>;
+  /** Overrides the scenario's entitlement, in the store and in the keychain. */
+  isPro?: boolean;
+  /** Merged over the scenario's settings. */
+  settings?: Partial<Settings>;
+}
+
+export async function createOperationContext({
+  sqlDriver,
+  clock,
+  generateId,
+}: Services): Promise<OperationContext> {
+  return { database: await openDatabase(sqlDriver), clock, generateId };
+}
+
+/** Writes the state that an earlier run of the app would have left behind. */
+export async function seedServices(
+  services: FakeServices,
+  { scenario, seed, isPro, settings }: SeedOptions,
+): Promise<void> {
+  if (scenario !== undefined) {
+    await loadScenario(z.enum(SCENARIO_NAMES).parse(scenario), services);
+  }
+  if (seed !== undefined) {
+    const context = await createOperationContext(services);
+    await seed(context);
+    await context.database.close();
+  }
+  if (isPro !== undefined) {
+    await seedEntitlement(services, isPro);
+  }
+  if (settings !== undefined) {
+    await seedSettings(services, settings);
+  }
+}
+
+async function seedEntitlement(
+  { billing, secureStorage }: FakeServices,
+  isPro: boolean,
+): Promise<void> {
+  if (isPro) {
+    billing.entitlement = PURCHASED_ENTITLEMENT;
+    await secureStorage.setItem(
+      'proReceiptId',
+      PURCHASED_ENTITLEMENT.receiptId,
+    );
+  } else {
+    billing.entitlement = { status: 'notPurchased' };
+    await secureStorage.removeItem('proReceiptId');
+  }
+}
+
+async function seedSettings(
+  { keyValueStorage }: FakeServices,
+  settings: Partial<Settings>,
+): Promise<void> {
+  const json = await keyValueStorage.getItem(SETTINGS_STORAGE_KEY);
+  await keyValueStorage.setItem(
+    SETTINGS_STORAGE_KEY,
+    JSON.stringify({ ...JSON.parse(json ?? '{}'), ...settings }),
+  );
+}
