@@ -96,7 +96,12 @@ function createRetirementPaths(
   return {
     advance: year =>
       sampleReturns(year.age - currentAge).map((yearlyReturn, index) =>
-        advanceYear(portfolios[index] as Portfolio, year, stopAge, yearlyReturn),
+        advanceYear(
+          portfolios[index] as Portfolio,
+          year,
+          stopAge,
+          yearlyReturn,
+        ),
       ),
     calculateSuccessRate: () =>
       portfolios.filter(({ shortfallPence }) => shortfallPence === 0).length /

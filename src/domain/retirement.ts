@@ -171,7 +171,9 @@ export function findEarliestStopAge(inputs: RetirementInputs): number | null {
 
   for (const [index, year] of schedule.entries()) {
     const retiredYears = schedule.slice(index);
-    if (isEveryYearFunded({ ...portfolio }, retiredYears, year.age, yearlyReturn)) {
+    if (
+      isEveryYearFunded({ ...portfolio }, retiredYears, year.age, yearlyReturn)
+    ) {
       return year.age;
     }
     advanceYear(portfolio, year, END_AGE, yearlyReturn);

@@ -95,7 +95,10 @@ function calculateStatePensionPence(
   return statePension.annualPence * paidShare;
 }
 
-type IncomeTerms = Pick<ScheduledYear, 'statePensionTaxPence' | 'withdrawalTax'>;
+type IncomeTerms = Pick<
+  ScheduledYear,
+  'statePensionTaxPence' | 'withdrawalTax'
+>;
 
 function calculateIncomeTerms(
   statePensionPence: number,
@@ -200,7 +203,11 @@ export function advanceYear(
     if (!year.isPensionAccessible || pensionPence === 0) {
       addShortfall(portfolio, netPence);
     } else if (year.withdrawalTax !== null) {
-      pensionPence = withdrawTaxedPension(portfolio, netPence, year.withdrawalTax);
+      pensionPence = withdrawTaxedPension(
+        portfolio,
+        netPence,
+        year.withdrawalTax,
+      );
     } else if (pensionPence >= netPence) {
       pensionPence -= netPence;
     } else {
