@@ -15,7 +15,6 @@ import {
   createFakeConnectivity,
   type FakeConnectivity,
 } from './fakeConnectivity';
-import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeDeepLinks, type FakeDeepLinks } from './fakeDeepLinks';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
@@ -52,7 +51,10 @@ export interface FakeServices extends Services {
   widgetPublisher: FakeWidgetPublisher;
 }
 
-/** SQLite and WebCrypto are real. Every other service is a controllable fake. */
+/**
+ * SQLite and WebCrypto are real and the other services are controllable fakes.
+ * Whatever renders the app supplies a `DatePicker` for its own platform.
+ */
 export function createFakeServices(
   sqlDriver: SqlDriver,
   clock: FakeClock = createFakeClock(),
@@ -65,7 +67,7 @@ export function createFakeServices(
     clock,
     connectivity: createFakeConnectivity(),
     crypto,
-    DatePicker: FakeDatePicker,
+    DatePicker: () => null,
     deepLinks: createFakeDeepLinks(),
     files: createFakeFiles(clock),
     generateId: () => crypto.randomUUID(),

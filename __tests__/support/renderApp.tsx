@@ -6,6 +6,7 @@ import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeServices, type FakeServices } from '../../dev/fakeServices';
 import { type SeedOptions, seedServices } from '../../dev/seedServices';
 import type { Services } from '../../src/services/services';
+import { FakeDatePicker } from './FakeDatePicker';
 
 export interface RenderAppOptions extends SeedOptions {
   /** The frozen clock's ISO instant. Defaults to `DEFAULT_NOW`. */
@@ -25,6 +26,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     createBetterSqliteDriver(),
     createFakeClock(options.now),
   );
+  services.DatePicker = FakeDatePicker;
   await seedServices(services, options);
   await options.beforeLaunch?.(services);
 
