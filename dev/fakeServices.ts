@@ -1,5 +1,6 @@
 import type { Services } from '../src/services/services';
 import type { SqlDriver } from '../src/services/sqlDriver';
+import type { WebCrypto } from '../src/services/webCrypto';
 import {
   createFakeAppLifecycle,
   type FakeAppLifecycle,
@@ -66,7 +67,8 @@ export function createFakeServices(
     billing: createFakeBilling(),
     clock,
     connectivity: createFakeConnectivity(),
-    crypto,
+    // The DOM types reject a Uint8Array that could be on a SharedArrayBuffer.
+    crypto: crypto as unknown as WebCrypto,
     DatePicker: () => null,
     deepLinks: createFakeDeepLinks(),
     files: createFakeFiles(clock),

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type CreateText, type OverlayOptions } from 'sharp';
 
 const GAP = 12;
 const CAPTION_HEIGHT = 28;
@@ -11,7 +11,7 @@ export async function writeContactSheet(
   filePaths: string[],
   outputPath: string,
 ): Promise<void> {
-  const layers: sharp.OverlayOptions[] = [];
+  const layers: OverlayOptions[] = [];
   let left = GAP;
   let maxHeight = 0;
   for (const filePath of filePaths) {
@@ -36,7 +36,7 @@ export async function writeContactSheet(
     .toFile(outputPath);
 }
 
-function createCaption(filePath: string): sharp.CreateText {
+function createCaption(filePath: string): CreateText {
   const { dir, name } = path.parse(filePath);
   return {
     text: `${path.basename(dir)}/${name}`,

@@ -67,7 +67,7 @@ export function Panel({ initialUrl }: { initialUrl: string }): ReactElement {
           />
         </Section>
         <Section title="Device">
-          <Select
+          <Select<PhoneSize>
             label="Size"
             options={Object.keys(PHONE_SIZES) as PhoneSize[]}
             value={phoneSize}
