@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
+import { DATE_PICKER_TEST_ID } from '../../dev/datePickerTestId';
 import { isCalendarDate } from '../../src/domain/calendarDate';
 import type { DatePickerProps } from '../../src/services/datePicker';
-import { DATE_PICKER_TEST_ID } from '../../dev/datePickerTestId';
 
 /**
  * Takes a date as `YYYY-MM-DD` text and then closes, as the Android dialog

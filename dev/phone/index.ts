@@ -5,9 +5,9 @@ import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { createNativeServices } from '../../src/services/native/createNativeServices';
 import type { Services } from '../../src/services/services';
-import { addDevMenuItems } from './devMenu';
 import { createFakeBilling } from '../fakeBilling';
 import { createFakePriceSource } from '../fakePriceSource';
+import { addDevMenuItems } from './devMenu';
 
 const nativeServices = createNativeServices();
 const billing = createFakeBilling();
