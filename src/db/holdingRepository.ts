@@ -10,14 +10,26 @@ export function listHoldings(executor: Executor): Promise<Holding[]> {
   return selectRows(executor, holdings, sql`ORDER BY created_at, rowid`);
 }
 
-export function listHoldingsById(
+export async function findHolding(
   executor: Executor,
-  holdingIds: readonly string[],
+  holdingId: string,
+): Promise<Holding | null> {
+  const [holding] = await selectRows(
+    executor,
+    holdings,
+    sql`WHERE id = ${holdingId}`,
+  );
+  return holding ?? null;
+}
+
+export function listOpenHoldingsByTicker(
+  executor: Executor,
+  ticker: string,
 ): Promise<Holding[]> {
   return selectRows(
     executor,
     holdings,
-    sql`WHERE id IN ${toSqlList(holdingIds)}`,
+    sql`WHERE ticker = ${ticker} AND archived_at IS NULL`,
   );
 }
 
@@ -26,7 +38,9 @@ export async function deleteHoldings(
   executor: Executor,
   holdingIds: readonly string[],
 ): Promise<void> {
-  await executor.delete(holdings).where(sql`id IN ${toSqlList(holdingIds)}`);
+  if (holdingIds.length > 0) {
+    await executor.delete(holdings).where(sql`id IN ${toSqlList(holdingIds)}`);
+  }
 }
 
 export async function moveHoldingsToGoal(

@@ -1,12 +1,15 @@
 import type { IsoInstant } from './calendarDate';
-import type { Category } from './holding';
+import type { Category, Holding } from './holding';
 
 export const PRICE_KINDS = ['stock', 'crypto'] as const;
 export type PriceKind = (typeof PRICE_KINDS)[number];
 
-export interface PriceQuote {
+export interface PriceKey {
   ticker: string;
   kind: PriceKind;
+}
+
+export interface PriceQuote extends PriceKey {
   /** Decimal string, in pounds. */
   priceGbp: string;
   asOf: IsoInstant;
@@ -25,4 +28,19 @@ export interface Price extends PriceQuote {
 /** Funds, ETFs and pensions with a ticker are priced as `stock`. */
 export function getPriceKind(category: Category): PriceKind {
   return category === 'crypto' ? 'crypto' : 'stock';
+}
+
+/** Returns null for a manual holding. */
+export function getPriceKey({
+  category,
+  ticker,
+}: Pick<Holding, 'category' | 'ticker'>): PriceKey | null {
+  return ticker === null ? null : { kind: getPriceKind(category), ticker };
+}
+
+export function isSamePriceKey(
+  first: PriceKey | null,
+  second: PriceKey | null,
+): boolean {
+  return first?.ticker === second?.ticker && first?.kind === second?.kind;
 }

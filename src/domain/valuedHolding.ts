@@ -1,6 +1,7 @@
 import type { CalendarDate } from './calendarDate';
-import type { Holding } from './holding';
+import { type Holding, isLiability } from './holding';
 import type { Price } from './price';
+import type { SnapshotTotal } from './snapshot';
 
 export interface ValuedHolding extends Holding {
   /** Positive for liabilities too. 0 when closed or never priced. */
@@ -8,8 +9,36 @@ export interface ValuedHolding extends Holding {
   price: Price | null;
   /** Date of the latest entry that affects the value. */
   lastUpdatedOn: CalendarDate;
-  /** Date of the latest `valuation` or `added` entry. */
+  /** Date of the latest stated value. `lastUpdatedOn` on a priced holding. */
   lastValuedOn: CalendarDate;
   /** `valuePence` in the latest snapshot before today. Null if added since. */
   previousValuePence: number | null;
+  /** The change since `previousValuePence`, less money and units moved. */
+  growthPence: number | null;
+}
+
+export interface NetWorthSummary {
+  assetsPence: number;
+  /** Positive. */
+  liabilitiesPence: number;
+  netWorthPence: number;
+  /** The latest snapshot before today. */
+  previousSnapshot: SnapshotTotal | null;
+}
+
+export function summariseNetWorth(
+  holdings: readonly ValuedHolding[],
+  previousSnapshot: SnapshotTotal | null,
+): NetWorthSummary {
+  let assetsPence = 0;
+  let liabilitiesPence = 0;
+  for (const holding of holdings) {
+    if (isLiability(holding.category)) {
+      liabilitiesPence += holding.valuePence;
+    } else {
+      assetsPence += holding.valuePence;
+    }
+  }
+  const netWorthPence = assetsPence - liabilitiesPence;
+  return { assetsPence, liabilitiesPence, netWorthPence, previousSnapshot };
 }

@@ -21,6 +21,7 @@ const REFUSALS = {
   invalidWrapper: ['wrapper', 'This kind of holding can’t have a wrapper'],
   tickerRequired: ['ticker', 'Enter a ticker'],
   tickerNotAllowed: ['ticker', 'This kind of holding can’t have a ticker'],
+  tickerOfClosedHolding: ['ticker', 'Reopen this holding to change its ticker'],
   invalidQuantity: ['quantity', 'Enter a quantity above 0'],
   quantityRequired: ['quantity', 'There’s no price yet, so enter the quantity'],
   insufficientQuantity: ['quantity', 'That’s more than you held on that date'],
@@ -51,6 +52,10 @@ const REFUSALS = {
   outsidePeriod: [
     'date',
     'This holding was closed, reopened or given a new ticker in between. Choose a nearer date',
+  ],
+  boundaryOutOfOrder: [
+    'date',
+    'Choose a date between the entries on either side',
   ],
   noteTooLong: ['note', 'Keep the note to 500 characters'],
   sameHolding: ['toHoldingId', 'Choose a different holding'],

@@ -70,7 +70,10 @@ export interface TransferInput extends PaymentFields {
 /** An omitted field keeps its value. Applies to both entries of a transfer. */
 export interface UpdateEntryInput extends Partial<PaymentFields> {
   entryId: string;
-  /** Unsigned units of this entry. Null resets them to amount ÷ price. */
+  /**
+   * Unsigned units of this entry. Omitted, they scale with the amount. Null
+   * resets them to amount ÷ price.
+   */
   quantity?: string | null;
   /** The same, for the other entry of a transfer. */
   counterpartQuantity?: string | null;

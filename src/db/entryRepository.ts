@@ -1,0 +1,69 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Entry } from '../domain/entry';
+import type { TaxTreatment } from '../domain/holding';
+import { selectRows, toSqlList } from './bulkRows';
+import type { Executor } from './database';
+import { entries } from './schema';
+
+export interface EntryWithCounterpart {
+  entry: Entry;
+  /** The other entry of a transfer. */
+  counterpart: Entry | null;
+}
+
+/** Oldest first. */
+export function listEntries(
+  executor: Executor,
+  holdingId: string,
+): Promise<Entry[]> {
+  return selectRows(
+    executor,
+    entries,
+    sql`WHERE holding_id = ${holdingId} ORDER BY date, sequence`,
+  );
+}
+
+export async function findEntry(
+  executor: Executor,
+  entryId: string,
+): Promise<EntryWithCounterpart | null> {
+  const rows = await selectRows(
+    executor,
+    entries,
+    sql`WHERE id = ${entryId}
+      OR transfer_id = (SELECT transfer_id FROM entries WHERE id = ${entryId})`,
+  );
+  const entry = rows.find(row => row.id === entryId);
+  const counterpart = rows.find(row => row.id !== entryId) ?? null;
+  return entry ? { entry, counterpart } : null;
+}
+
+export async function deleteEntries(
+  executor: Executor,
+  entryIds: readonly string[],
+): Promise<void> {
+  if (entryIds.length > 0) {
+    await executor.run(
+      sql`DELETE FROM entries WHERE id IN ${toSqlList(entryIds)}`,
+    );
+  }
+}
+
+/** Updates the other holdings' entries of every transfer with `holdingId`. */
+export async function updateTransferCounterparts(
+  executor: Executor,
+  holdingId: string,
+  changes: { transferId: null } | { counterpartTaxTreatment: TaxTreatment },
+): Promise<void> {
+  const ownTransferIds = executor
+    .select({ transferId: entries.transferId })
+    .from(entries)
+    .where(eq(entries.holdingId, holdingId));
+  await executor
+    .update(entries)
+    .set(changes)
+    .where(
+      sql`holding_id <> ${holdingId} AND transfer_id IN ${ownTransferIds}`,
+    );
+}

@@ -1,0 +1,102 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import { type CalendarDate, toCalendarDate } from '../domain/calendarDate';
+import type { Holding } from '../domain/holding';
+import { calculatePositionPence } from '../domain/ledger/replayEntries';
+import { getPriceKey, isSamePriceKey, type Price } from '../domain/price';
+import {
+  type NetWorthSummary,
+  summariseNetWorth,
+  type ValuedHolding,
+} from '../domain/valuedHolding';
+import type { Executor } from './database';
+import { listHoldings } from './holdingRepository';
+import { listPrices } from './priceRepository';
+import {
+  findSnapshotTotalBefore,
+  selectSharePence,
+} from './snapshotRepository';
+
+export interface Portfolio {
+  /** Oldest first, closed holdings included. */
+  holdings: ValuedHolding[];
+  summary: NetWorthSummary;
+}
+
+type Activity = [
+  holdingId: string,
+  lastUpdatedOn: CalendarDate | null,
+  lastValuedOn: CalendarDate | null,
+  previousValuePence: number | null,
+  movedPence: number,
+];
+
+function selectLastEntryDate(condition: SQL): SQL {
+  return sql`(
+    SELECT date FROM entries WHERE holding_id = holdings.id AND ${condition}
+    ORDER BY date DESC LIMIT 1
+  )`;
+}
+
+async function readActivityByHolding(
+  executor: Executor,
+  previousDate: CalendarDate | null,
+): Promise<Map<string, Activity>> {
+  const rows = await executor.values<Activity>(sql`
+    SELECT id,
+      ${selectLastEntryDate(sql`NOT is_allowance_only`)},
+      CASE WHEN ticker IS NULL
+        THEN ${selectLastEntryDate(sql`type IN ('valuation', 'added')`)} END,
+      abs(${selectSharePence(sql`holdings.id`, previousDate)}),
+      (SELECT coalesce(sum(change_pence), 0) FROM entries
+        WHERE holding_id = holdings.id AND date > ${previousDate}
+          AND type <> 'valuation')
+    FROM holdings`);
+  return new Map(rows.map(row => [row[0], row]));
+}
+
+function valueHolding(
+  holding: Holding,
+  prices: readonly Price[],
+  activity: Activity | undefined,
+): ValuedHolding {
+  const priceKey = getPriceKey(holding);
+  const price =
+    (priceKey && prices.find(cached => isSamePriceKey(cached, priceKey))) ??
+    null;
+  const valuePence = calculatePositionPence(
+    { balancePence: holding.manualValuePence ?? 0, quantity: holding.quantity },
+    price?.priceGbp ?? null,
+  );
+  const [, updatedOn, valuedOn, previousValuePence = null, movedPence = 0] =
+    activity ?? [];
+  const lastUpdatedOn = updatedOn ?? toCalendarDate(holding.createdAt);
+  return {
+    ...holding,
+    valuePence,
+    price,
+    lastUpdatedOn,
+    lastValuedOn: valuedOn ?? lastUpdatedOn,
+    previousValuePence,
+    growthPence:
+      previousValuePence === null
+        ? null
+        : valuePence - previousValuePence - movedPence,
+  };
+}
+
+export async function readPortfolio(
+  executor: Executor,
+  today: CalendarDate,
+): Promise<Portfolio> {
+  const previousSnapshot = await findSnapshotTotalBefore(executor, today);
+  const prices = await listPrices(executor);
+  const activityByHolding = await readActivityByHolding(
+    executor,
+    previousSnapshot?.date ?? null,
+  );
+  const holdings = (await listHoldings(executor)).map(holding =>
+    valueHolding(holding, prices, activityByHolding.get(holding.id)),
+  );
+  return { holdings, summary: summariseNetWorth(holdings, previousSnapshot) };
+}
