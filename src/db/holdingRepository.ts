@@ -10,16 +10,15 @@ export function listHoldings(executor: Executor): Promise<Holding[]> {
   return selectRows(executor, holdings, sql`ORDER BY created_at, rowid`);
 }
 
-export async function findHolding(
+export function listHoldingsById(
   executor: Executor,
-  holdingId: string,
-): Promise<Holding | null> {
-  const [holding] = await selectRows(
+  holdingIds: readonly string[],
+): Promise<Holding[]> {
+  return selectRows(
     executor,
     holdings,
-    sql`WHERE id = ${holdingId}`,
+    sql`WHERE id IN ${toSqlList(holdingIds)}`,
   );
-  return holding ?? null;
 }
 
 export function listOpenHoldingsByTicker(
@@ -41,17 +40,6 @@ export async function deleteHoldings(
   if (holdingIds.length > 0) {
     await executor.delete(holdings).where(sql`id IN ${toSqlList(holdingIds)}`);
   }
-}
-
-export async function moveHoldingsToGoal(
-  executor: Executor,
-  fromGoalId: string,
-  toGoalId: string,
-): Promise<void> {
-  await executor
-    .update(holdings)
-    .set({ goalId: toGoalId })
-    .where(eq(holdings.goalId, fromGoalId));
 }
 
 export async function updateHoldingGoal(

@@ -1,6 +1,6 @@
 import type { Executor } from '../../db/database';
 import { listEntries } from '../../db/entryRepository';
-import { findHolding } from '../../db/holdingRepository';
+import { listHoldingsById } from '../../db/holdingRepository';
 import { findPrice } from '../../db/priceRepository';
 import { listSharesFrom } from '../../db/snapshotRepository';
 import { type CalendarDate, toCalendarDate } from '../../domain/calendarDate';
@@ -118,7 +118,7 @@ export async function loadLedger(
 ): Promise<TrackedLedger> {
   let ledger = session.ledgers.get(holdingId);
   if (!ledger) {
-    const holding = await findHolding(session.executor, holdingId);
+    const [holding] = await listHoldingsById(session.executor, [holdingId]);
     if (!holding) {
       throw new LedgerError('notFound', holdingId);
     }
