@@ -30,6 +30,7 @@ function buildBundle(platform: string, bundlePath: string): void {
     '--minify': 'false',
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
+    '--assets-dest': path.join(OUTPUT_DIRECTORY, platform),
   };
   execFileSync('react-native', ['bundle', ...Object.entries(options).flat()], {
     stdio: ['ignore', 'ignore', 'inherit'],
