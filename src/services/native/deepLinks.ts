@@ -15,8 +15,12 @@ function getNotificationUrl(notification?: Notification): string | null {
 /** Merges opened URLs and notification taps into one source. */
 export function createDeepLinks(): DeepLinks {
   const listeners = new Set<(url: string) => void>();
+  // On iOS, the tap that launches the app arrives as an event, which can
+  // precede the first subscription.
+  let undeliveredUrl: string | null = null;
 
   function emitUrl(url: string): void {
+    undeliveredUrl = listeners.size === 0 ? url : null;
     listeners.forEach(listener => listener(url));
   }
 
@@ -42,6 +46,9 @@ export function createDeepLinks(): DeepLinks {
     },
     subscribe(listener) {
       listeners.add(listener);
+      if (undeliveredUrl !== null) {
+        emitUrl(undeliveredUrl);
+      }
       return () => listeners.delete(listener);
     },
   };

@@ -22,7 +22,7 @@ export const secureStorage: SecureStorage = {
   async setItem(key, value) {
     const result = await setGenericPassword(key, value, {
       service: getServiceName(key),
-      // iOS can launch the app while the phone is locked, for the watch.
+      // An entitlement change can arrive after the phone has locked.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       // The lock flag is read before the user has authenticated.
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
