@@ -17,7 +17,11 @@ export type CellError =
   | 'extraCells'
   | 'conflictingAmounts'
   | 'negativeAsset'
-  | 'cardInCredit';
+  | 'cardInCredit'
+  | 'alreadyValued'
+  | 'belowLaterPayment'
+  | 'holdingClosed'
+  | 'holdingWasPriced';
 
 export interface UnreadableCell extends Cell {
   error: CellError;
@@ -37,6 +41,10 @@ const CELL_ERROR_MESSAGES: Record<CellError, string> = {
   conflictingAmounts: 'The file has different amounts for this date',
   negativeAsset: 'Below zero, but this holding is something you own',
   cardInCredit: 'This card seems to be in credit, so it isn’t a debt',
+  alreadyValued: 'You already have another value for this day, which is kept',
+  belowLaterPayment: 'Too low for a later withdrawal or repayment you recorded',
+  holdingClosed: 'The holding was closed by this date',
+  holdingWasPriced: 'The holding followed a live price at this date',
 };
 
 const LETTER_COUNT = 26;

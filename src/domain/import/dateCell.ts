@@ -18,8 +18,7 @@ interface ParsedDate {
 }
 
 const MAX_CELL_LENGTH = 60;
-const MIN_DATE = '1900-01-01';
-const FIRST_TWO_DIGIT_YEAR = 1969;
+const MIN_DATE = '1970-01-01';
 const SPREADSHEET_EPOCH = '1899-12-30';
 const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
   dayjs(new Date(2000, monthIndex, 15))
@@ -33,7 +32,7 @@ const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)( of)?\b/;
 const SEPARATOR_PATTERN = /[\s/.,'’–-]+/;
 const NUMBER_PATTERN = /^[-(]?[\d,]*\.?\d*\)?$/;
 const TAX_YEAR_PATTERN = /^\d\d(\d\d)\/(\d\d)$/;
-const SERIAL_PATTERN = /^[2-6]\d{4}(\.\d+)?$/;
+const SERIAL_PATTERN = /^[3-6]\d{4}(\.\d+)?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 
 function splitDate(text: string): string[] {
@@ -63,7 +62,7 @@ function buildDate(
   month: string,
   day: string | null,
 ): ParsedDate | null {
-  const century = Number(year) < FIRST_TWO_DIGIT_YEAR % 100 ? '20' : '19';
+  const century = year < MIN_DATE.slice(2, 4) ? '20' : '19';
   const date = [
     year.length === 2 ? century + year : year,
     String(findMonthNumber(month) || month).padStart(2, '0'),

@@ -1,5 +1,9 @@
-import { unescapeFormula } from '../csvText';
 import { MAX_NAME_LENGTH } from '../limits';
+
+/** The export's heading for a holding that only past snapshots still have. */
+export const DELETED_HOLDING_NAME = 'Deleted holding';
+/** Written in place of an amount on the date that a holding ends. */
+export const CLOSED_MARKER = 'closed';
 
 const DATE_HEADING_PATTERN =
   /^((\w+ )?dates?|months?|period|day|when|as (at|of))( end(ing)?)?( \(\D*\))?$/;
@@ -19,12 +23,9 @@ const NUMBER_SUFFIX_PATTERN = / \(\d+\)$/;
 // eslint-disable-next-line no-control-regex -- control characters are the target
 const SPACING_PATTERN = /[\s\u0000-\u001f\u007f\u200b]+/g;
 
-/** Returns `text` as a holding name: one line, composed accents, unescaped. */
+/** Returns `text` as a holding name: on one line, with composed accents. */
 export function cleanName(text: string): string {
-  return unescapeFormula(text)
-    .replace(SPACING_PATTERN, ' ')
-    .trim()
-    .normalize('NFC');
+  return text.replace(SPACING_PATTERN, ' ').trim().normalize('NFC');
 }
 
 /** Equal for labels that differ only in case, spacing, quotes or a unit. */

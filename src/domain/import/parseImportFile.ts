@@ -1,4 +1,5 @@
 import { decodeText } from '../../utils/decodeText';
+import { unescapeFormula } from '../csvText';
 import { MAX_NAME_LENGTH } from '../limits';
 import { detectDecimalSeparator, isAmountLike } from './amountCell';
 import { compareCellPositions, getCell, type UnreadableCell } from './cell';
@@ -83,7 +84,7 @@ function readSeries(
   const unreadableLists: UnreadableCell[][] = [];
 
   for (const { nameCell, valueCells } of seriesCells) {
-    const name = cleanName(nameCell.text);
+    const name = cleanName(unescapeFormula(nameCell.text));
     const isSummary = isSummaryLabel(name);
     const list = readValueCells(valueCells, datesByCell, separator);
     const { readings, unreadableCells } = list;

@@ -1,7 +1,12 @@
 import type { CalendarDate } from '../calendarDate';
 import { type Category, isLiability } from '../holding';
-import { type DecimalSeparator, parseAmountCell } from './amountCell';
+import {
+  type DecimalSeparator,
+  isAmountLike,
+  parseAmountCell,
+} from './amountCell';
 import type { Cell, CellError, UnreadableCell } from './cell';
+import { CLOSED_MARKER } from './labels';
 import type { ValueCell } from './seriesCells';
 
 /** One holding's balance at the end of one date. */
@@ -22,6 +27,10 @@ export function markUnreadable(
   error: CellError,
 ): UnreadableCell {
   return { text, rowIndex, columnIndex, error };
+}
+
+export function isClosedMarker({ text }: Cell): boolean {
+  return text.toLowerCase() === CLOSED_MARKER;
 }
 
 /** Keeps one of several equal readings on a date, and none of unequal ones. */
@@ -56,6 +65,8 @@ export function readValueCells(
 ): ReadingList {
   const readings: Reading[] = [];
   const unreadableCells: UnreadableCell[] = [];
+  // Without amounts, "closed" is a word in a status or notes column.
+  const hasAmounts = valueCells.some(({ text }) => isAmountLike(text));
   for (const cell of valueCells) {
     const date = datesByCell.get(cell.dateCell);
     if (date === undefined) {
@@ -64,6 +75,8 @@ export function readValueCells(
     const amount = parseAmountCell(cell.text, separator);
     if (typeof amount === 'number') {
       readings.push({ date, valuePence: amount, cell });
+    } else if (hasAmounts && isClosedMarker(cell)) {
+      readings.push({ date, valuePence: 0, cell });
     } else {
       unreadableCells.push(markUnreadable(cell, amount));
     }

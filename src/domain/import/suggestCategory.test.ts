@@ -1,4 +1,4 @@
-import { suggestCategory } from './suggestCategory';
+import { suggestCategory, suggestWrapper } from './suggestCategory';
 
 const createReadings = (valuePence: number) => [
   {
@@ -32,3 +32,17 @@ test.each([
 test('suggestCategory takes negative values for a debt', () => {
   expect(suggestCategory('Car', createReadings(-100))).toBe('loan');
 });
+
+test.each([
+  ['Cash ISA', 'cash', 'isa', 'standard'],
+  ['Stocks LISA', 'isa_fund', 'isa', 'lifetime'],
+  ['Lisa’s shares', 'isa_fund', 'none', null],
+  ['Old SIPP', 'pension', 'sipp', null],
+  ['Work', 'pension', 'workplace', null],
+  ['ISA loan', 'loan', 'none', null],
+] as const)(
+  'suggestWrapper gives %s (%s) the wrapper %s',
+  (name, category, wrapper, isaType) => {
+    expect(suggestWrapper(name, category)).toEqual({ wrapper, isaType });
+  },
+);

@@ -1,11 +1,16 @@
-import { type Category, isLiability } from '../holding';
+import { type Category, type Holding, isLiability } from '../holding';
+import { CATEGORY_RULES } from '../holdingRules';
 import { toLabelKey } from './labels';
 import { isMostlyNegative, type Reading } from './readings';
+
+// "Lisa" at the start of a name is a person.
+const ISA_PATTERN = /\bj?isas?\b|\blisa$/;
+const LIFETIME_ISA_PATTERN = /\blisa$|\blifetime\b/;
 
 // The first match wins: a "Car loan" is a loan and a "House deposit" is cash.
 const CATEGORY_PATTERNS: Array<[Category, RegExp]> = [
   ['pension', /\b(pensions?|sipps?|avcs?|workplace)\b/],
-  ['isa_fund', /\b[lj]?isas?\b/],
+  ['isa_fund', ISA_PATTERN],
   [
     'cash',
     /\b(savers?|savings?|deposit|emergency|rainy|premium bonds?|(car|house|home|holiday|wedding) fund)\b/,
@@ -46,4 +51,26 @@ export function suggestCategory(name: string, readings: Reading[]): Category {
   return isMostlyNegative(readings)
     ? (categories.find(isLiability) ?? 'loan')
     : (categories[0] ?? 'cash');
+}
+
+/** A holding is an ISA only if `name` says so: "Bitcoin" is a fund, not an ISA. */
+export function suggestWrapper(
+  name: string,
+  category: Category,
+): Pick<Holding, 'wrapper' | 'isaType'> {
+  const key = toLabelKey(name);
+  if (category === 'pension') {
+    return {
+      wrapper: /\bsipps?\b/.test(key) ? 'sipp' : 'workplace',
+      isaType: null,
+    };
+  }
+  if (
+    CATEGORY_RULES[category].wrappers.includes('isa') &&
+    ISA_PATTERN.test(key)
+  ) {
+    const isaType = LIFETIME_ISA_PATTERN.test(key) ? 'lifetime' : 'standard';
+    return { wrapper: 'isa', isaType };
+  }
+  return { wrapper: 'none', isaType: null };
 }

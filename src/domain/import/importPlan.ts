@@ -1,0 +1,131 @@
+import type { CalendarDate } from '../calendarDate';
+import type { GoalType } from '../goal';
+import type { HistoryPoint } from '../history';
+import { type Category, toNetWorthPence } from '../holding';
+import { isGoalInclusionAmbiguous } from '../holdingRules';
+import type { UnreadableCell } from './cell';
+import type {
+  ImportTarget,
+  SeriesAssignment,
+  StoredRecords,
+} from './importTarget';
+import { mergeReadings } from './mergeReadings';
+import { isClosedMarker, type Reading, toBalances } from './readings';
+import { suggestWrapper } from './suggestCategory';
+
+/** What importing one series would do. */
+export interface SeriesPlan extends SeriesAssignment {
+  valuations: Reading[];
+  /** Set when the file marks a new holding as closed. */
+  closingDate: CalendarDate | null;
+  /** The cells that are unreadable or that conflict with stored entries. */
+  leftOutCells: UnreadableCell[];
+  /** Signed changes to net worth, each from its date on. */
+  netWorthSteps: HistoryPoint[];
+}
+
+const MAX_POINT_COUNT = 200;
+
+/** A priced holding's value is quantity × price, so it takes no balances. */
+export function isPricedTarget(target: ImportTarget): boolean {
+  return target.type === 'existing' && target.holding.ticker !== null;
+}
+
+export function getTargetCategory(target: ImportTarget): Category | null {
+  if (target.type === 'skip') {
+    return null;
+  }
+  return target.type === 'new' ? target.category : target.holding.category;
+}
+
+/** Splits off the "closed" cells that end `valuations`. */
+function splitClosure(
+  valuations: Reading[],
+): Pick<SeriesPlan, 'valuations' | 'closingDate'> {
+  const openCount =
+    valuations.map(({ cell }) => isClosedMarker(cell)).lastIndexOf(false) + 1;
+  return {
+    valuations: valuations.slice(0, openCount),
+    closingDate: valuations[openCount]?.date ?? null,
+  };
+}
+
+export function planSeries(
+  { series, target }: SeriesAssignment,
+  records: StoredRecords,
+): SeriesPlan {
+  const emptyPlan: SeriesPlan = {
+    series,
+    target,
+    valuations: [],
+    closingDate: null,
+    leftOutCells: [],
+    netWorthSteps: [],
+  };
+  const category = getTargetCategory(target);
+  if (category === null || isPricedTarget(target)) {
+    return emptyPlan;
+  }
+
+  const { readings, unreadableCells } = toBalances(series, category);
+  const entries =
+    target.type === 'existing'
+      ? records.entriesByHoldingId.get(target.holding.id)
+      : [];
+  const { valuations, rejectedCells, valueSteps } = mergeReadings(
+    readings,
+    entries ?? [],
+    records.snapshotsByDate,
+  );
+  return {
+    ...emptyPlan,
+    ...(target.type === 'new' ? splitClosure(valuations) : { valuations }),
+    leftOutCells: unreadableCells.concat(rejectedCells),
+    netWorthSteps: valueSteps.map(({ date, valuePence }) => ({
+      date,
+      valuePence: toNetWorthPence(category, valuePence),
+    })),
+  };
+}
+
+/** True for a new holding whose `countsTowardGoal` has no safe default. */
+export function hasGoalQuestion(
+  { series, target, valuations, closingDate }: SeriesPlan,
+  goalType: GoalType,
+): boolean {
+  if (target.type !== 'new' || valuations.length === 0 || closingDate) {
+    return false;
+  }
+  const { category } = target;
+  return isGoalInclusionAmbiguous(
+    { category, ...suggestWrapper(series.name, category) },
+    goalType,
+  );
+}
+
+/** Returns net worth as it would be after `plans`, evenly thinned. */
+export function projectNetWorthHistory(
+  plans: SeriesPlan[],
+  { snapshotsByDate }: StoredRecords,
+): HistoryPoint[] {
+  const stepsByDate = new Map<CalendarDate, number>();
+  for (const { date, valuePence } of plans.flatMap(
+    plan => plan.netWorthSteps,
+  )) {
+    stepsByDate.set(date, (stepsByDate.get(date) ?? 0) + valuePence);
+  }
+  const dates = [
+    ...new Set([...snapshotsByDate.keys(), ...stepsByDate.keys()]),
+  ].sort();
+
+  let storedPence = 0;
+  let importedPence = 0;
+  const stride = Math.ceil(dates.length / MAX_POINT_COUNT);
+  return dates
+    .map(date => {
+      storedPence = snapshotsByDate.get(date) ?? storedPence;
+      importedPence += stepsByDate.get(date) ?? 0;
+      return { date, valuePence: storedPence + importedPence };
+    })
+    .filter((_, index) => index % stride === 0 || index === dates.length - 1);
+}

@@ -1,0 +1,21 @@
+/** Receives the completed fraction, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+const REPORT_INTERVAL_MS = 50;
+
+/**
+ * Returns a function for a long task to await between steps. At intervals it
+ * calls `onProgress` and yields to the event loop, so that the UI can render.
+ */
+export function createProgressReporter(
+  onProgress?: ProgressListener,
+): (fraction: number) => Promise<void> {
+  let nextReportTime = 0;
+  return async fraction => {
+    if (onProgress && performance.now() >= nextReportTime) {
+      onProgress(fraction);
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      nextReportTime = performance.now() + REPORT_INTERVAL_MS;
+    }
+  };
+}
