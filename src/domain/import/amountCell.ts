@@ -8,7 +8,9 @@ import type { CellError } from './cell';
 export type DecimalSeparator = 'point' | 'comma' | 'unknown';
 
 const MAX_CELL_LENGTH = 40;
-const PLAIN_PATTERN = /^-?\d{1,9}(\.\d{1,2})?$/;
+// The usual spellings, which are read without big.js because they are the bulk.
+const PLAIN_PATTERN = /^-?£?\d{1,9}(\.\d{1,2})?$/;
+const GROUPED_PATTERN = /^-?£?[1-9]\d{0,2}(,\d{3}){1,2}(\.\d{1,2})?$/;
 const FOREIGN_CURRENCY_PATTERN = /[$€¥₹]|\b(usd|eur)\b/i;
 const NEGATIVE_PATTERN = /^\((.+)\)$|^-(.+)$|^(.+)-$/;
 const ACCOUNTING_ZERO_PATTERN = /^£\s*-\s*$/;
@@ -65,9 +67,12 @@ export function parseAmountCell(
   text: string,
   separator: DecimalSeparator = 'point',
 ): number | CellError {
-  if (PLAIN_PATTERN.test(text)) {
+  if (
+    PLAIN_PATTERN.test(text) ||
+    (separator !== 'comma' && GROUPED_PATTERN.test(text))
+  ) {
     // Adding 0 turns -0 into 0.
-    return Math.round(Number(text) * 100) + 0;
+    return Math.round(Number(text.replace(/[£,]/g, '')) * 100) + 0;
   }
   if (text.length > MAX_CELL_LENGTH) {
     return 'notAmount';

@@ -30,13 +30,13 @@ const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_PATTERN = /[t ]\d{1,2}:\d{2}.*$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)( of)?\b/;
 const SEPARATOR_PATTERN = /[\s/.,'’–-]+/;
-const NUMBER_PATTERN = /^[-(]?[\d,]*\.?\d*\)?$/;
+const AMOUNT_PATTERN = /£|^[-(]?[\d,]*\.?\d*\)?$/;
 const TAX_YEAR_PATTERN = /^\d\d(\d\d)\/(\d\d)$/;
 const SERIAL_PATTERN = /^[3-6]\d{4}(\.\d+)?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 
 function splitDate(text: string): string[] {
-  if (text.length > MAX_CELL_LENGTH || NUMBER_PATTERN.test(text)) {
+  if (text.length > MAX_CELL_LENGTH || AMOUNT_PATTERN.test(text)) {
     return [];
   }
   return text
