@@ -27,8 +27,9 @@ export async function createSqlJsDriver(): Promise<SqlJsDriver> {
   ]);
   let sqlite = new sqlJs.Database(savedBytes);
   let isBatching = false;
+  const pragmas = new Set<string>();
 
-  const saveDatabase = async (pragmas: string[] = []): Promise<void> => {
+  const saveDatabase = async (): Promise<void> => {
     if (!isBatching) {
       // `export` reopens the connection, which resets its pragmas.
       const bytes = sqlite.export();
@@ -38,10 +39,11 @@ export async function createSqlJsDriver(): Promise<SqlJsDriver> {
   };
 
   return {
-    open: async () => createConnection(sqlite, saveDatabase),
+    open: async () => createConnection(sqlite, pragmas, saveDatabase),
     async deleteDatabase() {
       sqlite.close();
       sqlite = new sqlJs.Database();
+      pragmas.clear();
       await saveDatabase();
     },
     async batchWrites(callback) {
@@ -55,9 +57,9 @@ export async function createSqlJsDriver(): Promise<SqlJsDriver> {
 
 function createConnection(
   sqlite: Database,
-  saveDatabase: (pragmas: string[]) => Promise<void>,
+  pragmas: Set<string>,
+  saveDatabase: () => Promise<void>,
 ): SqlConnection {
-  const pragmas: string[] = [];
   let isInTransaction = false;
   return {
     async execute(sql, parameters = []) {
@@ -68,9 +70,9 @@ function createConnection(
       isInTransaction ||= TRANSACTION_START_PATTERN.test(sql);
       if (!isInTransaction && !SELECT_PATTERN.test(sql)) {
         if (PRAGMA_ASSIGNMENT_PATTERN.test(sql)) {
-          pragmas.push(sql);
+          pragmas.add(sql);
         }
-        await saveDatabase(pragmas);
+        await saveDatabase();
       }
       return rows as SqlValue[][];
     },
