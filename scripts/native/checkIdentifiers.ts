@@ -45,7 +45,11 @@ const DECLARATIONS: Array<[string, RegExp, string]> = [
   [`${ANDROID_SOURCES}/MainActivity.kt`, /ComponentName\(\): String = "(.*)"/, componentName],
 ];
 
-function assertEqual(subject: string, actual: unknown, expected: unknown): void {
+function assertEqual(
+  subject: string,
+  actual: unknown,
+  expected: unknown,
+): void {
   assert.equal(
     actual,
     expected,

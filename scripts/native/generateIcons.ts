@@ -31,7 +31,10 @@ function createGradient(id: string, size: number): string {
     >${stops.join('')}</linearGradient>`;
 }
 
-function renderIcon(style: IconStyle, sizePx: number): ReturnType<typeof sharp> {
+function renderIcon(
+  style: IconStyle,
+  sizePx: number,
+): ReturnType<typeof sharp> {
   const { backgroundFill, markFill, cornerRadius = 0 } = style;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 96 96">
     <defs>${createGradient('tile', 96)}${createGradient('mark', 24)}</defs>
@@ -60,7 +63,10 @@ async function generateIcons(): Promise<void> {
     { backgroundFill: '#000000', markFill: '#FFFFFF' },
     `${iconSet}/icon-tinted.png`,
   );
-  await writeAppIcon(BRAND_STYLE, `${WATCH_ASSETS}/AppIcon.appiconset/icon.png`);
+  await writeAppIcon(
+    BRAND_STYLE,
+    `${WATCH_ASSETS}/AppIcon.appiconset/icon.png`,
+  );
 
   for (const scale of [2, 3]) {
     await renderIcon(

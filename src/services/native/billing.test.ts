@@ -19,7 +19,12 @@ function createNativeModule(respond) {
 const createBillingReturning = response =>
   createBilling(createNativeModule(async () => response));
 
-const ENTITLEMENT_STATUSES = ['purchased', 'pending', 'notPurchased', 'refunded'];
+const ENTITLEMENT_STATUSES = [
+  'purchased',
+  'pending',
+  'notPurchased',
+  'refunded',
+];
 const STATUSES_BY_METHOD = {
   getProduct: ['available'],
   purchase: ['purchased', 'cancelled', 'pending'],
