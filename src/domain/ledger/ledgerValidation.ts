@@ -12,7 +12,7 @@ import {
 import { LedgerError } from './ledgerError';
 import type { HoldingDetails, HoldingInput } from './ledgerInputs';
 
-const MIN_ENTRY_DATE = '1970-01-01';
+export const MIN_ENTRY_DATE = '1970-01-01';
 const QUANTITY_PATTERN = new RegExp(
   `^\\d{1,24}(\\.\\d{1,${MAX_QUANTITY_DECIMAL_PLACES}})?$`,
 );
