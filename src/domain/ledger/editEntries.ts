@@ -81,7 +81,7 @@ function findMovedIndex(
 }
 
 /** Units follow a corrected amount, so that the correction is not growth. */
-function scaleQuantity(entry: Entry, amountPence: number): string {
+export function scaleQuantity(entry: Entry, amountPence: number): string {
   return new Big(entry.quantityDelta ?? 0)
     .abs()
     .times(amountPence)
