@@ -10,6 +10,17 @@ import { listEntries } from './entryRepository';
 import { listHoldings } from './holdingRepository';
 import { entries } from './schema';
 
+/** Returns net worth in pence by date, oldest first. */
+export async function readSnapshotTotals(
+  executor: Executor,
+): Promise<Map<CalendarDate, number>> {
+  return new Map(
+    await executor.values<[CalendarDate, number]>(
+      sql`SELECT date, net_worth_pence FROM snapshots ORDER BY date`,
+    ),
+  );
+}
+
 /** Reads what an import is compared with. Priced holdings take no balances. */
 export async function readStoredRecords(
   executor: Executor,
@@ -19,10 +30,8 @@ export async function readStoredRecords(
   for (const { id } of holdings.filter(({ ticker }) => ticker === null)) {
     entriesByHoldingId.set(id, await listEntries(executor, id));
   }
-  const totals = await executor.values<[CalendarDate, number]>(
-    sql`SELECT date, net_worth_pence FROM snapshots ORDER BY date`,
-  );
-  return { holdings, entriesByHoldingId, snapshotsByDate: new Map(totals) };
+  const snapshotsByDate = await readSnapshotTotals(executor);
+  return { holdings, entriesByHoldingId, snapshotsByDate };
 }
 
 /** Oldest first. */

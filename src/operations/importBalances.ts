@@ -1,5 +1,10 @@
-import { readStoredRecords } from '../db/csvQueries';
-import { planSeries, type SeriesPlan } from '../domain/import/importPlan';
+import { readSnapshotTotals } from '../db/csvQueries';
+import type { Entry } from '../domain/entry';
+import {
+  isPricedTarget,
+  planSeries,
+  type SeriesPlan,
+} from '../domain/import/importPlan';
 import type { SeriesAssignment } from '../domain/import/importTarget';
 import type { Reading } from '../domain/import/readings';
 import { suggestWrapper } from '../domain/import/suggestCategory';
@@ -22,6 +27,24 @@ export interface ImportBalancesInput {
 
 /** The remainder of the progress bar is `writeLedger` saving the rows. */
 const APPLY_PROGRESS_FRACTION = 0.7;
+
+async function loadMatchedEntries(
+  session: LedgerSession,
+  assignments: SeriesAssignment[],
+): Promise<Map<string, Entry[]>> {
+  const entriesByHoldingId = new Map<string, Entry[]>();
+  for (const { series, target } of assignments) {
+    if (target.type === 'existing' && !isPricedTarget(target)) {
+      const { entries } = await loadLedger(
+        session,
+        target.holding.id,
+        series.readings[0]?.date,
+      );
+      entriesByHoldingId.set(target.holding.id, entries);
+    }
+  }
+  return entriesByHoldingId;
+}
 
 async function applyValuations(
   session: LedgerSession,
@@ -73,7 +96,10 @@ export function importBalances(
 ): Promise<Undoable> {
   const reportProgress = createProgressReporter(onProgress);
   return writeLedger(context, async session => {
-    const records = await readStoredRecords(session.executor);
+    const records = {
+      entriesByHoldingId: await loadMatchedEntries(session, assignments),
+      snapshotsByDate: await readSnapshotTotals(session.executor),
+    };
     for (const [index, assignment] of assignments.entries()) {
       await applyPlan(session, planSeries(assignment, records), goalId);
       await reportProgress(

@@ -6,6 +6,7 @@ import {
   getMonthEnd,
   isCalendarDate,
 } from '../calendarDate';
+import { MIN_ENTRY_DATE } from '../ledger/ledgerValidation';
 import type { Cell } from './cell';
 import { ImportRefusal, REFUSAL_MESSAGES } from './refusal';
 
@@ -18,7 +19,6 @@ interface ParsedDate {
 }
 
 const MAX_CELL_LENGTH = 60;
-const MIN_DATE = '1970-01-01';
 const SPREADSHEET_EPOCH = '1899-12-30';
 const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
   dayjs(new Date(2000, monthIndex, 15))
@@ -62,13 +62,13 @@ function buildDate(
   month: string,
   day: string | null,
 ): ParsedDate | null {
-  const century = year < MIN_DATE.slice(2, 4) ? '20' : '19';
+  const century = year < MIN_ENTRY_DATE.slice(2, 4) ? '20' : '19';
   const date = [
     year.length === 2 ? century + year : year,
     String(findMonthNumber(month) || month).padStart(2, '0'),
     (day ?? '1').padStart(2, '0'),
   ].join('-');
-  if (date < MIN_DATE || !isCalendarDate(date)) {
+  if (date < MIN_ENTRY_DATE || !isCalendarDate(date)) {
     return null;
   }
   return day === null

@@ -52,7 +52,7 @@ function splitClosure(
 
 export function planSeries(
   { series, target }: SeriesAssignment,
-  records: StoredRecords,
+  records: Omit<StoredRecords, 'holdings'>,
 ): SeriesPlan {
   const emptyPlan: SeriesPlan = {
     series,
