@@ -11,13 +11,12 @@ export const BILLING_MODES = [
 ] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];
 
-export const FAKE_RECEIPT_ID = 'fake-receipt-1';
 const DISPLAY_PRICE = '£14.99';
 const SLOW_RESPONSE_MS = 60_000;
 
 export const PURCHASED_ENTITLEMENT = {
   status: 'purchased',
-  receiptId: FAKE_RECEIPT_ID,
+  receiptId: 'fake-receipt-1',
 } as const;
 
 export interface FakeBilling extends Billing {

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { openDatabase } from '../src/db/database';
 import type { Settings } from '../src/domain/settings/settings';
 import type { OperationContext } from '../src/operations/operation';
-import type { Services } from '../src/services/services';
 import { PURCHASED_ENTITLEMENT } from './fakeBilling';
 import type { FakeServices } from './fakeServices';
 import { loadScenario, SCENARIO_NAMES } from './scenarios/loadScenario';
@@ -21,14 +20,6 @@ export interface SeedOptions {
   settings?: Partial<Settings>;
 }
 
-export async function createOperationContext({
-  sqlDriver,
-  clock,
-  generateId,
-}: Services): Promise<OperationContext> {
-  return { database: await openDatabase(sqlDriver), clock, generateId };
-}
-
 /** Writes the state that an earlier run of the app would have left behind. */
 export async function seedServices(
   services: FakeServices,
@@ -38,9 +29,10 @@ export async function seedServices(
     await loadScenario(z.enum(SCENARIO_NAMES).parse(scenario), services);
   }
   if (seed !== undefined) {
-    const context = await createOperationContext(services);
-    await seed(context);
-    await context.database.close();
+    const { sqlDriver, clock, generateId } = services;
+    const database = await openDatabase(sqlDriver);
+    await seed({ database, clock, generateId });
+    await database.close();
   }
   if (isPro !== undefined) {
     await seedEntitlement(services, isPro);

@@ -9,7 +9,7 @@ const SCREENS_DIRECTORY = path.join(__dirname, '../screens');
 const QUIET_PERIOD_MS = 200;
 const MAX_SETTLE_MS = 4000;
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 export interface ScreenState extends OpenAppOptions {
   /** Unique within its file, in kebab case. */
