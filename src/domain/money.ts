@@ -19,7 +19,7 @@ const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}((,\d{3})+|(\s\d{3})+)(\.\d*)?$/;
 const COMMA_DECIMAL_PATTERN = /^(\d*|[1-9]\d{0,2}(\s\d{3})+),\d{1,2}$/;
 
 /** Returns `digits` with a decimal point and no grouping, or null. */
-function normaliseDecimal(digits: string): string | null {
+export function normaliseDecimal(digits: string): string | null {
   if (PLAIN_DECIMAL_PATTERN.test(digits)) {
     return digits;
   }

@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles';
+import { Text } from '../Text/Text';
+import { themedStyles } from './styles';
+
+export interface FieldProps {
+  label: string;
+  /** For a field whose row already names it. The label is still spoken. */
+  isLabelHidden?: boolean;
+  /** Shown under the control while there is no `error`. */
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label, hint and error around any form control. */
+export function Field({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles(themedStyles);
+  const message = error ?? hint;
+
+  useEffect(() => {
+    if (error !== undefined) {
+      AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+    }
+  }, [label, error]);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <Text weight="semiBold">{label}</Text>}
+      {children}
+      {message !== undefined && (
+        <Text
+          variant="caption"
+          color={error === undefined ? 'textSecondary' : 'negative'}>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
+
+export const themedStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  bodyBelowHeader: { paddingTop: spacing.lg },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,12 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../styles/tokens';
+
+/** Returns the padding that keeps the end of scrolling content clear of the home bar. */
+export function useBottomPadding(): number {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return spacing.xxl + (hasTabBar ? 0 : insets.bottom);
+}

@@ -1,0 +1,31 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Database } from '../db/database';
+import { useDatabase } from './useDatabase';
+
+/** The prefix of every database query's key. Each write invalidates it. */
+export const DATABASE_QUERY_KEY = ['database'] as const;
+
+/**
+ * `key` must include every value that `read` depends on. While a new `key`
+ * loads, the result keeps the previous data and sets `isPlaceholderData`.
+ */
+export function useDatabaseQuery<Data>(
+  key: QueryKey,
+  read: (database: Database) => Promise<Data>,
+  options: { isEnabled?: boolean } = {},
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [...DATABASE_QUERY_KEY, ...key],
+    queryFn: () => read(database),
+    enabled: options.isEnabled,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+}
