@@ -17,15 +17,15 @@ export function BrandMark({
   const markColor = useTheme().colors[color];
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 64 64">
+      <Svg width={size} height={size} viewBox="1.5 1.5 21 21">
         <Path
-          d="M32 4.5A27.5 27.5 0 1 0 59.5 32"
+          d="M12 3a9 9 0 1 0 9 9"
           fill="none"
           stroke={markColor}
           strokeLinecap="round"
-          strokeWidth={9}
+          strokeWidth={3}
         />
-        <Circle cx={51.5} cy={12.5} r={6.5} fill={markColor} />
+        <Circle cx={18.4} cy={5.6} r={2.2} fill={markColor} />
       </Svg>
     </View>
   );

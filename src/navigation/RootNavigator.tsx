@@ -1,0 +1,119 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
+
+import { ToastHost } from '../components/Toast/ToastHost';
+import { useHasGoal } from '../hooks/useHasGoal';
+import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { useTheme } from '../hooks/useTheme';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { OnboardingScreen } from './pendingScreens';
+import type { Presentation } from './routes/routeTable';
+import { stackRoutes } from './routes/stackRoutes';
+import { renderSheetLayout, SHEET_OPTIONS } from './SheetLayout';
+import { TAB_BAR_HEIGHT, TabNavigator } from './TabNavigator';
+import type { RootStackParamList, RouteName } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The height of a form's footer, which a toast must not cover. */
+const FOOTER_HEIGHT = 64;
+
+function renderRoutes(presentation: Presentation): ReactNode {
+  return Object.entries(stackRoutes)
+    .filter(([, route]) => route.presentation === presentation)
+    .map(([name, route]) => (
+      // RouteTable has checked each component against its own route's params.
+      <Stack.Screen
+        key={name}
+        name={name as RouteName}
+        component={route.component as ComponentType}
+      />
+    ));
+}
+
+function getToastOffset(routeName: string): number {
+  if (routeName === 'Tabs') {
+    return TAB_BAR_HEIGHT;
+  }
+  const isCard = Object.entries(stackRoutes).some(
+    ([name, route]) => name === routeName && route.presentation === 'card',
+  );
+  return isCard ? 0 : FOOTER_HEIGHT;
+}
+
+function useNavigationTheme(): NavigationTheme {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.background,
+        border: colors.separator,
+        card: colors.surface,
+        primary: colors.textPrimary,
+        text: colors.textPrimary,
+      },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+function RootStack({ hasGoal }: { hasGoal: boolean }): ReactNode {
+  const navigationRef = useNavigationContainerRef();
+  const [toastOffset, setToastOffset] = useState(TAB_BAR_HEIGHT);
+  useHideSplashScreen();
+
+  function updateToastOffset(): void {
+    setToastOffset(
+      getToastOffset(
+        navigationRef.getRootState().routes.at(-1)?.name ?? 'Tabs',
+      ),
+    );
+  }
+
+  return (
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        documentTitle={{ enabled: false }}
+        theme={useNavigationTheme()}
+        onReady={updateToastOffset}
+        onStateChange={updateToastOffset}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {hasGoal ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          {/* A new key closes these routes when onboarding starts or ends. */}
+          <Stack.Group navigationKey={String(hasGoal)}>
+            {renderRoutes('card')}
+            <Stack.Group
+              screenOptions={SHEET_OPTIONS}
+              screenLayout={renderSheetLayout}>
+              {renderRoutes('sheet')}
+            </Stack.Group>
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost bottomOffset={toastOffset} />
+    </>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { data: hasGoal, isError, refetch } = useHasGoal();
+
+  if (hasGoal !== undefined) {
+    return <RootStack hasGoal={hasGoal} />;
+  }
+  return isError && <RecoveryScreen failure="unreadable" onRetry={refetch} />;
+}

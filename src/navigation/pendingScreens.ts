@@ -1,0 +1,6 @@
+export const OnboardingScreen = (): null => null;
+export const AllowancesScreen = (): null => null;
+export const HoldingsScreen = (): null => null;
+export const HomeScreen = (): null => null;
+export const PlanScreen = (): null => null;
+export const SettingsScreen = (): null => null;
