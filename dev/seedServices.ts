@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { openDatabase } from '../src/db/database';
 import type { Settings } from '../src/domain/settings/settings';
 import type { OperationContext } from '../src/operations/operation';
+import { SETTINGS_STORAGE_KEY } from '../src/services/settingsStorage';
 import { PURCHASED_ENTITLEMENT } from './fakeBilling';
 import type { FakeServices } from './fakeServices';
 import { loadScenario, SCENARIO_NAMES } from './scenarios/loadScenario';
-
-const SETTINGS_STORAGE_KEY = 'settings';
 
 export interface SeedOptions {
   /** One of `SCENARIO_NAMES`. */
