@@ -2,6 +2,7 @@
  * Reads and writes many rows with one statement each. On the phone every
  * statement is an asynchronous native call, and drizzle's query builder spends
  * several microseconds on each value, which is too slow for years of history.
+ * Rows travel as JSON, which SQLite and the JavaScript engine convert natively.
  */
 import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -34,24 +35,16 @@ export async function selectRows<Table extends SQLiteTable>(
   table: Table,
   clauses: SQLWrapper = sql.empty(),
 ): Promise<Row<Table>[]> {
-  const columns = Object.entries(getTableColumns(table));
-  const keys = columns.map(([key]) => key);
-  const booleanKeys = columns
-    .filter(([, column]) => column.dataType === 'boolean')
-    .map(([key]) => key);
-  const valueRows = await executor.values(
-    sql`SELECT ${sql.raw(listColumnNames(table).join())} FROM ${table} ${clauses}`,
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([key, { name, dataType }]) =>
+      dataType === 'boolean'
+        ? `'${key}', json(iif(${name}, 'true', 'false'))`
+        : `'${key}', ${name}`,
   );
-  return valueRows.map(values => {
-    const row: Record<string, unknown> = {};
-    for (let index = 0; index < keys.length; index++) {
-      row[keys[index] as string] = values[index];
-    }
-    booleanKeys.forEach(key => {
-      row[key] = row[key] === 1;
-    });
-    return row;
-  });
+  const rows = await executor.values<[string]>(
+    sql`SELECT json_object(${sql.raw(fields.join())}) FROM ${table} ${clauses}`,
+  );
+  return JSON.parse(`[${rows.join()}]`);
 }
 
 /** Passes every row of `table` to `onPage`, in primary key order. */

@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { type CalendarDate, toCalendarDate } from '../domain/calendarDate';
 import type { Holding } from '../domain/holding';
 import { calculatePositionPence } from '../domain/ledger/replayEntries';
-import { getPriceKey, isSamePriceKey, type Price } from '../domain/price';
+import { getPriceKey, type Price, type PriceKey } from '../domain/price';
 import {
   type NetWorthSummary,
   summariseNetWorth,
@@ -55,15 +55,17 @@ async function readActivityByHolding(
   return new Map(rows.map(row => [row[0], row]));
 }
 
+function toPriceId({ kind, ticker }: PriceKey): string {
+  return `${kind}:${ticker}`;
+}
+
 function valueHolding(
   holding: Holding,
-  prices: readonly Price[],
+  priceById: ReadonlyMap<string, Price>,
   activity: Activity | undefined,
 ): ValuedHolding {
   const priceKey = getPriceKey(holding);
-  const price =
-    (priceKey && prices.find(cached => isSamePriceKey(cached, priceKey))) ??
-    null;
+  const price = (priceKey && priceById.get(toPriceId(priceKey))) ?? null;
   const valuePence = calculatePositionPence(
     { balancePence: holding.manualValuePence ?? 0, quantity: holding.quantity },
     price?.priceGbp ?? null,
@@ -71,8 +73,8 @@ function valueHolding(
   const [, updatedOn, valuedOn, previousValuePence = null, movedPence = 0] =
     activity ?? [];
   const lastUpdatedOn = updatedOn ?? toCalendarDate(holding.createdAt);
-  return {
-    ...holding,
+  // Extends the row in place, because copying it doubles this function's time.
+  return Object.assign(holding, {
     valuePence,
     price,
     lastUpdatedOn,
@@ -82,7 +84,7 @@ function valueHolding(
       previousValuePence === null
         ? null
         : valuePence - previousValuePence - movedPence,
-  };
+  });
 }
 
 export async function readPortfolio(
@@ -91,12 +93,13 @@ export async function readPortfolio(
 ): Promise<Portfolio> {
   const previousSnapshot = await findSnapshotTotalBefore(executor, today);
   const prices = await listPrices(executor);
+  const priceById = new Map(prices.map(price => [toPriceId(price), price]));
   const activityByHolding = await readActivityByHolding(
     executor,
     previousSnapshot?.date ?? null,
   );
   const holdings = (await listHoldings(executor)).map(holding =>
-    valueHolding(holding, prices, activityByHolding.get(holding.id)),
+    valueHolding(holding, priceById, activityByHolding.get(holding.id)),
   );
   return { holdings, summary: summariseNetWorth(holdings, previousSnapshot) };
 }

@@ -30,12 +30,16 @@ async function applyPrice(
   if (price.priceGbp === cached?.priceGbp) {
     return;
   }
-  const { executor, ledgers } = session;
+  const { executor, ledgers, repricings } = session;
   for (const holding of await listOpenHoldingsByTicker(
     executor,
     price.ticker,
   )) {
-    await loadLedger(session, holding.id);
+    if (cached === null || isCorrection) {
+      await loadLedger(session, holding.id);
+    } else if (isSamePriceKey(getPriceKey(holding), price)) {
+      repricings.set(holding.id, { holding, priceGbp: price.priceGbp });
+    }
   }
   for (const ledger of ledgers.values()) {
     if (isSamePriceKey(getPriceKey(ledger.holding), price)) {

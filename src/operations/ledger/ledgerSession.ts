@@ -26,10 +26,17 @@ export interface TrackedLedger extends Ledger {
   removal: 'deleted' | 'erased' | null;
 }
 
+export interface Repricing {
+  holding: Holding;
+  priceGbp: string;
+}
+
 /** The ledgers that one transaction changes. See `writeLedger`. */
 export interface LedgerSession extends LedgerContext {
   executor: Executor;
   ledgers: Map<string, TrackedLedger>;
+  /** By holding id. A price move alone is saved without loading any entries. */
+  repricings: Map<string, Repricing>;
   /** Adds a step to the undo's transaction, for rows outside the ledger. */
   onUndo(step: UndoStep): void;
 }
@@ -48,6 +55,7 @@ export function createLedgerSession(
     generateId,
     executor,
     ledgers: new Map(),
+    repricings: new Map(),
     onUndo,
   };
 }

@@ -10,13 +10,9 @@ import {
   deleteShares,
   deleteUnusedBackfilledSnapshots,
   ensureSnapshots,
-  findLastSnapshotTotal,
 } from '../../db/snapshotRepository';
 import type { OperationContext, Undoable } from '../operation';
-import {
-  calculateLedgerChanges,
-  type LedgerChanges,
-} from './calculateLedgerChanges';
+import { calculateSessionChanges, type LedgerChanges } from './sessionChanges';
 import {
   createLedgerSession,
   type LedgerSession,
@@ -39,11 +35,7 @@ async function deleteRemovedHoldings(session: LedgerSession): Promise<void> {
 
 async function saveSession(session: LedgerSession): Promise<void> {
   const { executor, today } = session;
-  const lastDate = (await findLastSnapshotTotal(executor))?.date ?? today;
-  const changes: LedgerChanges[] = [];
-  for (const ledger of session.ledgers.values()) {
-    changes.push(await calculateLedgerChanges(session, ledger, lastDate));
-  }
+  const changes = await calculateSessionChanges(session);
   const collect = <Key extends keyof LedgerChanges>(
     key: Key,
   ): LedgerChanges[Key][number][] =>

@@ -1,4 +1,8 @@
 import {
+  findLastSnapshotTotal,
+  listSharesFrom,
+} from '../../db/snapshotRepository';
+import {
   type CalendarDate,
   toCalendarDate,
   toLocalDate,
@@ -12,6 +16,7 @@ import {
 import { LedgerError } from '../../domain/ledger/ledgerError';
 import {
   calculatePositionPence,
+  type Position,
   type Replay,
   replayEntries,
 } from '../../domain/ledger/replayEntries';
@@ -24,7 +29,9 @@ import { MAX_BALANCE_PENCE } from '../../domain/limits';
 import {
   BEFORE_ALL_DATES,
   type LedgerSession,
+  loadLedger,
   loadShares,
+  type Repricing,
   type TrackedLedger,
 } from './ledgerSession';
 
@@ -52,6 +59,16 @@ function getLatest(dates: readonly CalendarDate[]): CalendarDate {
   return dates.reduce((last, date) => (date > last ? date : last));
 }
 
+function assertWithinLimit(
+  holding: Holding,
+  position: Position | undefined,
+  priceGbp: string | null,
+): void {
+  if (calculatePositionPence(position, priceGbp) > MAX_BALANCE_PENCE) {
+    throw new LedgerError('balanceTooLarge', holding.id);
+  }
+}
+
 /** Updates the columns of the holding that cache its entries' outcome. */
 function deriveHolding(
   session: LedgerSession,
@@ -59,9 +76,7 @@ function deriveHolding(
   { entries, positions }: Replay,
 ): Holding {
   const position = positions[positions.length - 1];
-  if (calculatePositionPence(position, priceGbp) > MAX_BALANCE_PENCE) {
-    throw new LedgerError('balanceTooLarge', holding.id);
-  }
+  assertWithinLimit(holding, position, priceGbp);
   const lastEntry = findLastEntry(entries);
   const archivedAt = lastEntry?.isClosing
     ? ([holding.archivedAt, session.now].find(
@@ -116,8 +131,7 @@ async function calculateRemovalChanges(
   };
 }
 
-/** Throws a `LedgerError` if the changed entries are inconsistent. */
-export async function calculateLedgerChanges(
+async function calculateLedgerChanges(
   session: LedgerSession,
   ledger: TrackedLedger,
   lastSnapshotDate: CalendarDate,
@@ -159,4 +173,39 @@ export async function calculateLedgerChanges(
       .filter(entryId => !savedDateById.has(entryId)),
     vacatedDates,
   };
+}
+
+async function calculateRepricingChanges(
+  { executor, today: date }: LedgerSession,
+  { holding, priceGbp }: Repricing,
+): Promise<LedgerChanges> {
+  const { quantity } = holding;
+  const position = { date, balancePence: 0, quantity, priceGbp };
+  assertWithinLimit(holding, position, priceGbp);
+  const shares = await listSharesFrom(executor, holding.id, date);
+  return {
+    ...NO_ROW_CHANGES,
+    ...calculateShareChanges({ holding, shares }, [position], date, position),
+  };
+}
+
+/** Throws a `LedgerError` if any holding's entries are inconsistent. */
+export async function calculateSessionChanges(
+  session: LedgerSession,
+): Promise<LedgerChanges[]> {
+  const { executor, ledgers, repricings, today } = session;
+  const lastDate = (await findLastSnapshotTotal(executor))?.date ?? today;
+  const changes: LedgerChanges[] = [];
+  for (const [holdingId, repricing] of repricings) {
+    if (lastDate > today) {
+      // The clock has moved back, so today's quantity may not be the latest.
+      await loadLedger(session, holdingId);
+    } else if (!ledgers.has(holdingId)) {
+      changes.push(await calculateRepricingChanges(session, repricing));
+    }
+  }
+  for (const ledger of ledgers.values()) {
+    changes.push(await calculateLedgerChanges(session, ledger, lastDate));
+  }
+  return changes;
 }
