@@ -74,7 +74,7 @@ function RootStack({ hasGoal }: { hasGoal: boolean }): ReactNode {
   function updateToastOffset(): void {
     setToastOffset(
       getToastOffset(
-        navigationRef.getRootState().routes.at(-1)?.name ?? 'Tabs',
+        navigationRef.getRootState()?.routes.at(-1)?.name ?? 'Tabs',
       ),
     );
   }
