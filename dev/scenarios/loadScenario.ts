@@ -1,5 +1,6 @@
 import { openDatabase } from '../../src/db/database';
 import { addMonths, toCalendarDate } from '../../src/domain/calendarDate';
+import { SETTINGS_STORAGE_KEY } from '../../src/services/settingsStorage';
 import { PURCHASED_ENTITLEMENT } from '../fakeBilling';
 import type { FakeServices } from '../fakeServices';
 import {
@@ -54,7 +55,7 @@ export async function loadScenario(
     const ageInMonths = scenario.age * 12 + MONTHS_SINCE_BIRTHDAY;
     const birthDate = addMonths(toCalendarDate(clock.now()), -ageInMonths);
     await services.keyValueStorage.setItem(
-      'settings',
+      SETTINGS_STORAGE_KEY,
       JSON.stringify({ birthDate }),
     );
   }

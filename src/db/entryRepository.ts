@@ -1,16 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Entry } from '../domain/entry';
+import type { Entry, EntryWithCounterpart } from '../domain/entry';
 import type { TaxTreatment } from '../domain/holding';
 import { selectRows, toSqlList } from './bulkRows';
 import type { Executor } from './database';
 import { entries } from './schema';
-
-export interface EntryWithCounterpart {
-  entry: Entry;
-  /** The other entry of a transfer. */
-  counterpart: Entry | null;
-}
 
 /** Oldest first. */
 export function listEntries(

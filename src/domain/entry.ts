@@ -53,3 +53,9 @@ export interface Entry {
   /** "Paid in since 6 April": uses allowance and does not change the value. */
   isAllowanceOnly: boolean;
 }
+
+export interface EntryWithCounterpart {
+  entry: Entry;
+  /** The other entry of a transfer. */
+  counterpart: Entry | null;
+}

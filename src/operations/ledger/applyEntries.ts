@@ -1,4 +1,5 @@
-import { type EntryWithCounterpart, findEntry } from '../../db/entryRepository';
+import { findEntry } from '../../db/entryRepository';
+import type { EntryWithCounterpart } from '../../domain/entry';
 import {
   addPayment,
   addTransfer,
