@@ -1,5 +1,5 @@
 import { createLedgerFixture } from '../../__tests__/support/ledgerFixture';
-import { deleteEntry } from './entryOperations';
+import { deleteEntry, updateEntry } from './entryOperations';
 import {
   closeHolding,
   deleteHolding,
@@ -112,6 +112,16 @@ describe('updateHolding', () => {
     });
   });
 
+  test('the entry that starts a new ticker cannot be moved', async () => {
+    await ledger.update(holdingId, { ticker: 'VOD', quantity: '600' });
+    await ledger.openAppOn('2027-01-12');
+    const { id } = (await ledger.getEntries(holdingId)).at(-1);
+
+    await expect(
+      updateEntry(ledger.context, { entryId: id, date: '2027-01-12' }),
+    ).rejects.toMatchObject({ code: 'periodBoundary' });
+  });
+
   test('a ticker corrected on the first day leaves one entry', async () => {
     const sharesId = await ledger.addShares('100', 'VDO');
 
@@ -183,6 +193,17 @@ describe('reopenHolding', () => {
     await close();
 
     await reopen();
+
+    expect(await ledger.dump()).toEqual(expectedDump);
+  });
+
+  test('leaves no trace of a new price when it is undone', async () => {
+    holdingId = await ledger.addShares('100');
+    await close();
+    await ledger.fetchPrice('3');
+    const expectedDump = await ledger.dump();
+
+    await (await reopen()).undo(ledger.context);
 
     expect(await ledger.dump()).toEqual(expectedDump);
   });

@@ -46,6 +46,17 @@ function followsClosing(ledger: Ledger, index: number): boolean {
   return entries[findPreviousIndex(entries, index)]?.isClosing ?? false;
 }
 
+/** `index` is where `entry` was before `takeEntry` removed it. */
+function isBetweenPeriods(
+  ledger: Ledger,
+  entry: Entry,
+  index: number,
+): boolean {
+  return entry.isClosing
+    ? ledger.entries.slice(index).some(other => !other.isAllowanceOnly)
+    : !entry.isAllowanceOnly && followsClosing(ledger, index);
+}
+
 /** Keeps `entry` in its period, and a period's first and last entry in order. */
 function findMovedIndex(
   ledger: Ledger,
@@ -63,6 +74,10 @@ function findMovedIndex(
       throw new LedgerError('outsidePeriod', ledger.holding.id);
     }
     return index;
+  }
+  // The prices recorded across such a boundary may be another ticker's.
+  if (isPricedEntry(entry) && isBetweenPeriods(ledger, entry, oldIndex)) {
+    throw new LedgerError('periodBoundary', ledger.holding.id);
   }
   const isOutOfOrder = ledger.entries.some(
     (other, index) =>
@@ -141,7 +156,9 @@ function getValueChanges(
   changes: EntryChanges,
 ): Partial<Entry> {
   if (entry.isClosing) {
-    return {};
+    return isPricedEntry(entry)
+      ? getUnitChanges(context, ledger, entry, { date: changes.date })
+      : {};
   }
   if (isPayment(entry)) {
     return getPaymentChanges(context, ledger, index, entry, changes);
@@ -171,7 +188,7 @@ export function editEntry(
     note: validateNote(note),
   };
   const index = newDate ? findMovedIndex(ledger, entry, oldIndex) : oldIndex;
-  // The old entry stays as a neighbour, in case it is the only one with a price.
+  // Inserted first, so that its own price is available if no other entry has one.
   ledger.entries.splice(index, 0, entry);
   const valueChanges = getValueChanges(context, ledger, index, entry, {
     ...changes,
@@ -183,13 +200,7 @@ export function editEntry(
 /** Deleting the last closing entry reopens the holding with no gap. */
 export function removeEntry(ledger: Ledger, entryId: string): void {
   const [entry, index] = takeEntry(ledger, entryId);
-  const hasLaterEntries = ledger.entries
-    .slice(index)
-    .some(other => !other.isAllowanceOnly);
-  const isBoundary = entry.isClosing
-    ? hasLaterEntries
-    : !entry.isAllowanceOnly && followsClosing(ledger, index);
-  if (isBoundary) {
+  if (isBetweenPeriods(ledger, entry, index)) {
     throw new LedgerError('periodBoundary', ledger.holding.id);
   }
 }

@@ -96,11 +96,14 @@ function deriveHolding(
  * The cached price normally applies from today. When the device clock is behind
  * the history, it applies from its own date, so that it cannot rewrite the past.
  */
-function getCurrentPrice(
+function getOpenPrice(
   { today }: LedgerSession,
-  { entries, price, priceGbp }: TrackedLedger,
+  { holding, entries, price, priceGbp }: TrackedLedger,
   lastSnapshotDate: CalendarDate,
-): DatedPrice {
+): DatedPrice | null {
+  if (holding.ticker === null) {
+    return null;
+  }
   const quoteDate = price ? toCalendarDate(price.asOf) : today;
   const openingDate = listOpenPeriodEntries(entries)[0]?.date ?? today;
   const date = getLatest([
@@ -109,6 +112,22 @@ function getCurrentPrice(
     getEarliest([quoteDate, lastSnapshotDate]),
   ]);
   return { date, priceGbp };
+}
+
+/** A closed holding records no new price, so an undone reopening leaves none. */
+function getClosedPrice(
+  { today }: LedgerSession,
+  { holding, entries, shares }: TrackedLedger,
+): DatedPrice | null {
+  const closing = findLastEntry(entries);
+  if (holding.ticker === null || !closing || closing.date > today) {
+    return null;
+  }
+  const source =
+    closing.date === today
+      ? closing
+      : shares.filter(share => share.date < today).pop();
+  return { date: today, priceGbp: source?.priceGbp ?? null };
 }
 
 async function calculateRemovalChanges(
@@ -155,9 +174,9 @@ async function calculateLedgerChanges(
   const vacatedDates = vacatingEntries.map(entry => entry.date);
 
   const currentPrice =
-    holding.ticker !== null && holding.archivedAt === null
-      ? getCurrentPrice(session, ledger, lastSnapshotDate)
-      : null;
+    holding.archivedAt === null
+      ? getOpenPrice(session, ledger, lastSnapshotDate)
+      : getClosedPrice(session, ledger);
   const fromDate = getEarliest([
     session.today,
     ...savedDateById.values(),
