@@ -1,0 +1,53 @@
+import { useRef, useState } from 'react';
+
+import { createCsvExport } from '../operations/createCsvExport';
+import { useDatabase } from './useDatabase';
+import { useProGate } from './useProGate';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+interface CsvExport {
+  /** Opens the paywall without Pro. Ignored while an export is running. */
+  startExport(): void;
+  /** From 0 to 1 while the files are being written, otherwise null. */
+  progress: number | null;
+}
+
+/** `confirmIdentity` runs first, and stops the export by resolving to false. */
+export function useCsvExport(
+  confirmIdentity: () => Promise<boolean>,
+): CsvExport {
+  const database = useDatabase();
+  const { clock, files } = useServices();
+  const runWithPro = useProGate();
+  const { showErrorToast } = useToast();
+  const [progress, setProgress] = useState<number | null>(null);
+  const isRunningRef = useRef(false);
+
+  async function exportFiles(): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    try {
+      if (await confirmIdentity()) {
+        setProgress(0);
+        const csvFiles = await createCsvExport(
+          { database, clock },
+          setProgress,
+        );
+        setProgress(null);
+        await files.shareFiles(csvFiles);
+      }
+    } catch {
+      showErrorToast(
+        'The export didn’t work. Free up some space and try again.',
+      );
+    } finally {
+      setProgress(null);
+      isRunningRef.current = false;
+    }
+  }
+
+  return { startExport: () => runWithPro(exportFiles), progress };
+}
