@@ -1,10 +1,10 @@
 import { and, gte, inArray, ne, sql } from 'drizzle-orm';
 
 import {
+  type AllowanceEntry,
   type AllowanceFlow,
   listAffectedAllowances,
 } from '../domain/allowances/allowanceUsage';
-import type { Entry } from '../domain/entry';
 import { getTaxTreatment, type Holding } from '../domain/holding';
 import {
   getTaxYearEnd,
@@ -16,8 +16,6 @@ import { selectRows, toSqlList } from './bulkRows';
 import type { Executor } from './database';
 import { listHoldings } from './holdingRepository';
 import { entries } from './schema';
-
-export type AllowanceEntry = Entry & { holding: Holding };
 
 const IS_PAYMENT = inArray(entries.type, ['contribution', 'withdrawal']);
 

@@ -28,3 +28,9 @@ export function getTaxYearEnd(taxYear: TaxYear): CalendarDate {
 export function countDaysToTaxYearEnd(date: CalendarDate): number {
   return countDaysBetween(date, getTaxYearEnd(getTaxYear(date)));
 }
+
+/** The share of its tax year that has passed: 0 on 6 April and 1 on 5 April. */
+export function calculateElapsedFraction(date: CalendarDate): number {
+  const start = getTaxYearStart(getTaxYear(date));
+  return countDaysBetween(start, date) / countDaysToTaxYearEnd(start);
+}

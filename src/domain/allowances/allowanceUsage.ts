@@ -26,6 +26,14 @@ export interface AllowanceFlow extends Pick<
   holding: AllowanceHolding;
 }
 
+export type AllowanceEntry = Entry & { holding: Holding };
+
+export const ALLOWANCE_NAMES: Record<AllowanceKind, string> = {
+  isa: 'ISA',
+  lifetimeIsa: 'Lifetime ISA',
+  pension: 'pension',
+};
+
 function isTransferWithIsa(flow: AllowanceFlow): boolean {
   return (
     flow.counterpartTaxTreatment === 'isa' ||

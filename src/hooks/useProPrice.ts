@@ -1,0 +1,25 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { TIMED_OUT, withTimeout } from '../utils/withTimeout';
+import { useServices } from './useServices';
+
+const PRODUCT_TIMEOUT_MS = 8_000;
+
+/** The store's localised price, or null if it is unavailable or too slow. */
+export function useProPrice(): UseQueryResult<string | null> {
+  const { billing } = useServices();
+  return useQuery({
+    queryKey: ['proPrice'],
+    queryFn: async () => {
+      const product = await withTimeout(
+        billing.getProduct(),
+        PRODUCT_TIMEOUT_MS,
+      );
+      return product !== TIMED_OUT && product.status === 'available'
+        ? product.displayPrice
+        : null;
+    },
+    networkMode: 'always',
+    gcTime: 0,
+  });
+}

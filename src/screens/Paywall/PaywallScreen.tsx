@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { BrandGradient } from '../../components/BrandGradient/BrandGradient';
+import { BrandMark } from '../../components/BrandMark/BrandMark';
+import { Button } from '../../components/Button/Button';
+import { StickyFooter } from '../../components/Form/StickyFooter';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Text } from '../../components/Text/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsPro } from '../../hooks/useIsPro';
+import { useStyles } from '../../hooks/useStyles';
+import { ProFeatureList } from './ProFeatureList';
+import { PurchaseActions } from './PurchaseActions';
+import { themedStyles } from './styles';
+
+export function PaywallScreen(): ReactNode {
+  const styles = useStyles(themedStyles);
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const isPro = useIsPro();
+  // A widget that has not refreshed yet can open the paywall for a Pro user.
+  const [wasOpenedWithPro] = useState(isPro);
+  const closePaywall = (): void => navigation.goBack();
+
+  useEffect(() => {
+    if (isPro && !wasOpenedWithPro) {
+      navigation.goBack();
+    }
+  }, [isPro, wasOpenedWithPro, navigation]);
+
+  const actions = isPro ? (
+    <Button icon="check" label="Done" onPress={closePaywall} />
+  ) : (
+    <PurchaseActions />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView bounces={false}>
+        <View style={styles.header}>
+          <BrandGradient />
+          <View style={styles.closeButton}>
+            <IconButton
+              icon="close"
+              variant="onGradient"
+              accessibilityLabel="Close"
+              onPress={closePaywall}
+            />
+          </View>
+          <BrandMark size={64} />
+          <Text
+            role="heading"
+            variant="title"
+            align="center"
+            style={styles.title}>
+            Farthing Pro
+          </Text>
+          <Text color="textOnGradient" align="center">
+            {isPro
+              ? 'It’s yours for good. Thank you.'
+              : 'Pay once and it’s yours for good.'}
+          </Text>
+        </View>
+        <ProFeatureList />
+        {/* A fixed footer with a notice would cover the screen at this size. */}
+        {isLargeText && <StickyFooter>{actions}</StickyFooter>}
+      </ScrollView>
+      {!isLargeText && <StickyFooter>{actions}</StickyFooter>}
+    </View>
+  );
+}
