@@ -32,7 +32,9 @@ export function useBillingRequest(
 
   async function sendRequest(): Promise<void> {
     setIsBusy(true);
-    if ((await withTimeout(waitForAnswer(), REQUEST_TIMEOUT_MS)) === TIMED_OUT) {
+    if (
+      (await withTimeout(waitForAnswer(), REQUEST_TIMEOUT_MS)) === TIMED_OUT
+    ) {
       onOutcome('timedOut');
     }
     setIsBusy(false);

@@ -1,5 +1,10 @@
+import type { EntitlementStatus } from '../domain/entitlement';
 import { useAppSelector } from '../store/hooks';
 
+export function useEntitlementStatus(): EntitlementStatus {
+  return useAppSelector(state => state.entitlement.status);
+}
+
 export function useIsPro(): boolean {
-  return useAppSelector(state => state.entitlement.isPro);
+  return useEntitlementStatus() === 'pro';
 }

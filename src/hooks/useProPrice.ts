@@ -19,7 +19,6 @@ export function useProPrice(): UseQueryResult<string | null> {
         ? product.displayPrice
         : null;
     },
-    networkMode: 'always',
     gcTime: 0,
   });
 }

@@ -32,7 +32,6 @@ export function useNotificationPermission(): UseQueryResult<NotificationPermissi
   return useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => notifications.getPermission(),
-    networkMode: 'always',
   });
 }
 
@@ -60,7 +59,11 @@ export function useReminder(kind: ReminderKind): ReminderControl {
   }
 
   // A backup restored on a new phone has the setting before any permission.
-  if (!isRequested || permission === undefined || permission === 'undetermined') {
+  if (
+    !isRequested ||
+    permission === undefined ||
+    permission === 'undetermined'
+  ) {
     return { status: 'off', setIsEnabled };
   }
   return { status: permission === 'granted' ? 'on' : 'blocked', setIsEnabled };

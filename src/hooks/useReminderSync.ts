@@ -74,7 +74,6 @@ export function useReminderSync(): void {
           .filter(({ fireAt }) => fireAt > clock.now()),
       ),
     onError: () => showErrorToast('Your reminders couldn’t be updated.'),
-    networkMode: 'always',
     // Mutations of one scope run in order, so the latest list is the one kept.
     scope: { id: 'reminders' },
   });

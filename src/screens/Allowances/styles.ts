@@ -47,5 +47,9 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
-  upsellFooter: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  upsellFooter: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 }));

@@ -1,13 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { EntitlementStatus } from '../../domain/entitlement';
+
+const initialState: { status: EntitlementStatus } = { status: 'free' };
+
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: { isPro: false },
+  initialState,
   reducers: {
+    /** At launch, from the keychain, so that Pro works without the store. */
     setIsPro: (state, action: PayloadAction<boolean>) => {
-      state.isPro = action.payload;
+      state.status = action.payload ? 'pro' : 'free';
+    },
+    setEntitlementStatus: (state, action: PayloadAction<EntitlementStatus>) => {
+      state.status = action.payload;
     },
   },
 });
 
-export const { setIsPro } = entitlementSlice.actions;
+export const { setIsPro, setEntitlementStatus } = entitlementSlice.actions;
