@@ -39,3 +39,12 @@ export function formatMonthAndYear(date: CalendarDate): string {
 export function formatTime(instant: IsoInstant): string {
   return dayjs(instant).format('HH:mm');
 }
+
+/** Follows "since": `yesterday`, a weekday in the last week, or the short date. */
+export function formatPastDay(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount === 1) {
+    return 'yesterday';
+  }
+  return dayCount < 7 ? dayjs(date).format('dddd') : formatShortDate(date, today);
+}

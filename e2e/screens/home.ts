@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+import { drag } from '../support/drag';
+import type { ScreenState } from '../support/screenStates';
+
+function getChart(page: Page) {
+  return page.getByRole('img', { name: /^Net worth chart/ });
+}
+
+async function waitForChart(page: Page) {
+  await getChart(page).waitFor();
+}
+
+async function scrubChart(page: Page) {
+  await drag(getChart(page), [{ x: 0.8, y: 0.5 }, { x: 0.55, y: 0.5 }], { shouldRelease: false });
+}
+
+export const screenStates: ScreenState[] = [
+  { name: 'free', scenario: 'saver' },
+  { name: 'pro', scenario: 'pro', height: 1100 },
+  { name: 'scrubbing', scenario: 'saver', steps: scrubChart },
+  { name: 'privacy', scenario: 'pro', settings: { privacyMode: true } },
+  { name: 'no-holdings', scenario: 'noHoldings' },
+  { name: 'first-day', scenario: 'firstDay' },
+  { name: 'negative', scenario: 'negative' },
+  { name: 'extreme-narrow', scenario: 'extreme', width: 320 },
+  { name: 'large-text', scenario: 'pro', textScale: 2, height: 1500 },
+  { name: 'large', scenario: 'large' },
+].map(state => ({ steps: waitForChart, ...state }));
