@@ -12,7 +12,14 @@ async function waitForChart(page: Page) {
 }
 
 async function scrubChart(page: Page) {
-  await drag(getChart(page), [{ x: 0.8, y: 0.5 }, { x: 0.55, y: 0.5 }], { shouldRelease: false });
+  await drag(
+    getChart(page),
+    [
+      { x: 0.8, y: 0.5 },
+      { x: 0.55, y: 0.5 },
+    ],
+    { shouldRelease: false },
+  );
 }
 
 export const screenStates: ScreenState[] = [

@@ -1,10 +1,11 @@
-import type { IconName } from '../components/Icon/Icon';
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+
 import type { Category } from '../domain/holding';
 
 interface CategoryAppearance {
   label: string;
   groupLabel: string;
-  icon: IconName;
+  icon: MaterialDesignIconsIconName;
 }
 
 export const CATEGORY_APPEARANCES: Record<Category, CategoryAppearance> = {

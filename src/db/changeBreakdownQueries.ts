@@ -9,7 +9,10 @@ import {
 import type { EntryType } from '../domain/entry';
 import type { Executor } from './database';
 import { listHoldings } from './holdingRepository';
-import { findSnapshotBefore, findSnapshotOnOrBefore } from './snapshotRepository';
+import {
+  findSnapshotBefore,
+  findSnapshotOnOrBefore,
+} from './snapshotRepository';
 
 async function readEntryTotals(
   executor: Executor,
@@ -22,14 +25,23 @@ async function readEntryTotals(
 
   const totalsByHoldingId = new Map<string, EntryTotals>();
   for (const [holdingId, type, pence] of rows) {
-    totalsByHoldingId.set(holdingId, { ...totalsByHoldingId.get(holdingId), [type]: pence });
+    totalsByHoldingId.set(holdingId, {
+      ...totalsByHoldingId.get(holdingId),
+      [type]: pence,
+    });
   }
   return totalsByHoldingId;
 }
 
-export async function readChangeBreakdown(executor: Executor, period: Period): Promise<ChangeBreakdown> {
+export async function readChangeBreakdown(
+  executor: Executor,
+  period: Period,
+): Promise<ChangeBreakdown> {
   return calculateChangeBreakdown({
-    baseline: period.startDate === null ? null : await findSnapshotBefore(executor, period.startDate),
+    baseline:
+      period.startDate === null
+        ? null
+        : await findSnapshotBefore(executor, period.startDate),
     finalSnapshot: await findSnapshotOnOrBefore(executor, period.endDate),
     holdings: await listHoldings(executor),
     entryTotalsByHoldingId: await readEntryTotals(executor, period),

@@ -22,7 +22,13 @@ export interface Period {
   endDate: CalendarDate;
 }
 
-export const GROWTH_SOURCES = ['investments', 'property', 'cash', 'debts', 'deleted'] as const;
+export const GROWTH_SOURCES = [
+  'investments',
+  'property',
+  'cash',
+  'debts',
+  'deleted',
+] as const;
 export type GrowthSource = (typeof GROWTH_SOURCES)[number];
 
 const GROWTH_SOURCE_BY_CATEGORY: Record<Category, GrowthSource> = {
@@ -71,7 +77,10 @@ interface ChangeBreakdownInputs {
   entryTotalsByHoldingId: ReadonlyMap<string, EntryTotals>;
 }
 
-export function getPresetPeriod(preset: PresetPeriod, today: CalendarDate): Period {
+export function getPresetPeriod(
+  preset: PresetPeriod,
+  today: CalendarDate,
+): Period {
   if (preset === 'taxYear') {
     return { startDate: getTaxYearStart(getTaxYear(today)), endDate: today };
   }
@@ -84,9 +93,15 @@ export function getNetChangePence(lines: ChangeLines): number {
   return lines.endPence - lines.startPence;
 }
 
-type Movements = Pick<ChangeLines, 'contributionsPence' | 'addedPence' | 'removedPence'>;
+type Movements = Pick<
+  ChangeLines,
+  'contributionsPence' | 'addedPence' | 'removedPence'
+>;
 
-function calculateMovements(category: Category, totals: EntryTotals = {}): Movements {
+function calculateMovements(
+  category: Category,
+  totals: EntryTotals = {},
+): Movements {
   const { contribution = 0, withdrawal = 0, added = 0, removed = 0 } = totals;
   return {
     contributionsPence: toNetWorthPence(category, contribution + withdrawal),
@@ -107,35 +122,63 @@ function inferMovements(startPence: number, endPence: number): Movements {
 function listHoldingChanges(inputs: ChangeBreakdownInputs): HoldingChange[] {
   const startShares = inputs.baseline?.perHolding ?? {};
   const endShares = inputs.finalSnapshot?.perHolding ?? {};
-  const holdingById = new Map(inputs.holdings.map(holding => [holding.id, holding]));
-  const holdingIds = new Set([...holdingById.keys(), ...Object.keys({ ...startShares, ...endShares })]);
+  const holdingById = new Map(
+    inputs.holdings.map(holding => [holding.id, holding]),
+  );
+  const holdingIds = new Set([
+    ...holdingById.keys(),
+    ...Object.keys({ ...startShares, ...endShares }),
+  ]);
 
   return [...holdingIds].map(holdingId => {
     const holding = holdingById.get(holdingId) ?? null;
     const startPence = startShares[holdingId] ?? 0;
     const endPence = endShares[holdingId] ?? 0;
     const movements = holding
-      ? calculateMovements(holding.category, inputs.entryTotalsByHoldingId.get(holdingId))
+      ? calculateMovements(
+          holding.category,
+          inputs.entryTotalsByHoldingId.get(holdingId),
+        )
       : inferMovements(startPence, endPence);
     const { contributionsPence, addedPence, removedPence } = movements;
-    const growthPence = endPence - startPence - contributionsPence - addedPence + removedPence;
-    return { holdingId, holding, startPence, endPence, growthPence, ...movements };
+    const growthPence =
+      endPence - startPence - contributionsPence - addedPence + removedPence;
+    return {
+      holdingId,
+      holding,
+      startPence,
+      endPence,
+      growthPence,
+      ...movements,
+    };
   });
 }
 
 function hasMovement(change: HoldingChange): boolean {
   const { contributionsPence, growthPence, addedPence, removedPence } = change;
-  return [contributionsPence, growthPence, addedPence, removedPence].some(pence => pence !== 0);
+  return [contributionsPence, growthPence, addedPence, removedPence].some(
+    pence => pence !== 0,
+  );
 }
 
-export function calculateChangeBreakdown(inputs: ChangeBreakdownInputs): ChangeBreakdown {
+export function calculateChangeBreakdown(
+  inputs: ChangeBreakdownInputs,
+): ChangeBreakdown {
   const changes = listHoldingChanges(inputs);
   const sumLine = (line: keyof ChangeLines): number =>
     changes.reduce((sum, change) => sum + change[line], 0);
 
-  const growthPenceBySource = { investments: 0, property: 0, cash: 0, debts: 0, deleted: 0 };
+  const growthPenceBySource = {
+    investments: 0,
+    property: 0,
+    cash: 0,
+    debts: 0,
+    deleted: 0,
+  };
   for (const { holding, growthPence } of changes) {
-    const source = holding ? GROWTH_SOURCE_BY_CATEGORY[holding.category] : 'deleted';
+    const source = holding
+      ? GROWTH_SOURCE_BY_CATEGORY[holding.category]
+      : 'deleted';
     growthPenceBySource[source] += growthPence;
   }
 
@@ -150,6 +193,10 @@ export function calculateChangeBreakdown(inputs: ChangeBreakdownInputs): ChangeB
     growthPenceBySource,
     holdingChanges: changes
       .filter(hasMovement)
-      .sort((left, right) => Math.abs(getNetChangePence(right)) - Math.abs(getNetChangePence(left))),
+      .sort(
+        (left, right) =>
+          Math.abs(getNetChangePence(right)) -
+          Math.abs(getNetChangePence(left)),
+      ),
   };
 }

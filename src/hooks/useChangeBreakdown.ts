@@ -4,7 +4,9 @@ import { readChangeBreakdown } from '../db/changeBreakdownQueries';
 import type { ChangeBreakdown, Period } from '../domain/changeBreakdown';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useChangeBreakdown(period: Period): UseQueryResult<ChangeBreakdown> {
+export function useChangeBreakdown(
+  period: Period,
+): UseQueryResult<ChangeBreakdown> {
   return useDatabaseQuery(['changeBreakdown', period], database =>
     database.read(executor => readChangeBreakdown(executor, period)),
   );

@@ -1,13 +1,13 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import { createContext } from 'react';
 
-import type { IconName } from '../components/Icon/Icon';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface DialogOption<Value> {
   value: Value;
   label: string;
   description?: string;
-  icon?: IconName;
+  icon?: MaterialDesignIconsIconName;
   tag?: string;
   isSelected?: boolean;
   isDestructive?: boolean;

@@ -46,5 +46,7 @@ export function formatPastDay(date: CalendarDate, today: CalendarDate): string {
   if (dayCount === 1) {
     return 'yesterday';
   }
-  return dayCount < 7 ? dayjs(date).format('dddd') : formatShortDate(date, today);
+  return dayCount < 7
+    ? dayjs(date).format('dddd')
+    : formatShortDate(date, today);
 }

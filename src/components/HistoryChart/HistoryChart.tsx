@@ -42,8 +42,7 @@ function describeHistory(
   return `${subject} chart: ${descriptions.join(' to ') || 'no history yet'}`;
 }
 
-/** A line on a time axis, from the left edge of the screen to its right margin. */
-export const HistoryChart = memo(function HistoryChart({
+function HistoryChartView({
   points,
   subject,
   onScrub,
@@ -92,4 +91,7 @@ export const HistoryChart = memo(function HistoryChart({
       </View>
     </GestureDetector>
   );
-});
+}
+
+/** A line on a time axis, from the left edge of the screen to its right margin. */
+export const HistoryChart = memo(HistoryChartView);

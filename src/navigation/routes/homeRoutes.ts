@@ -5,4 +5,6 @@ export type HomeParamList = {
   ChangeBreakdown: undefined;
 };
 
-export const homeRoutes: RouteTable<HomeParamList> = { ChangeBreakdown: { component: ChangeBreakdownScreen, presentation: 'card' } };
+export const homeRoutes: RouteTable<HomeParamList> = {
+  ChangeBreakdown: { component: ChangeBreakdownScreen, presentation: 'card' },
+};

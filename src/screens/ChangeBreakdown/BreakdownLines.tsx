@@ -5,7 +5,11 @@ import { ListCard } from '../../components/Card/ListCard';
 import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Text } from '../../components/Text/Text';
-import { type ChangeBreakdown, GROWTH_SOURCES, type GrowthSource } from '../../domain/changeBreakdown';
+import {
+  type ChangeBreakdown,
+  GROWTH_SOURCES,
+  type GrowthSource,
+} from '../../domain/changeBreakdown';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { formatCount } from '../../utils/formatCount';
@@ -19,11 +23,17 @@ const GROWTH_SOURCE_LABELS: Record<GrowthSource, string> = {
   deleted: 'Deleted holdings',
 };
 
-function GrowthSources({ breakdown }: { breakdown: ChangeBreakdown }): ReactNode {
+function GrowthSources({
+  breakdown,
+}: {
+  breakdown: ChangeBreakdown;
+}): ReactNode {
   const styles = useStyles(themedStyles);
   const { formatSignedPounds } = useFormatter();
   const { growthPenceBySource } = breakdown;
-  const sources = GROWTH_SOURCES.filter(source => growthPenceBySource[source] !== 0);
+  const sources = GROWTH_SOURCES.filter(
+    source => growthPenceBySource[source] !== 0,
+  );
 
   return (
     sources.length > 0 && (
@@ -43,11 +53,17 @@ function GrowthSources({ breakdown }: { breakdown: ChangeBreakdown }): ReactNode
   );
 }
 
-export function BreakdownLines({ breakdown }: { breakdown: ChangeBreakdown }): ReactNode {
+export function BreakdownLines({
+  breakdown,
+}: {
+  breakdown: ChangeBreakdown;
+}): ReactNode {
   const { formatSignedPounds } = useFormatter();
 
   function describeHoldingCount(line: 'addedPence' | 'removedPence'): string {
-    const { length } = breakdown.holdingChanges.filter(change => change[line] !== 0);
+    const { length } = breakdown.holdingChanges.filter(
+      change => change[line] !== 0,
+    );
     return length === 0 ? 'None' : formatCount(length, 'holding');
   }
 
@@ -61,7 +77,12 @@ export function BreakdownLines({ breakdown }: { breakdown: ChangeBreakdown }): R
       />
       <View>
         <ListRow
-          leading={<IconBadge icon={breakdown.growthPence < 0 ? 'trending-down' : 'trending-up'} tone="green" />}
+          leading={
+            <IconBadge
+              icon={breakdown.growthPence < 0 ? 'trending-down' : 'trending-up'}
+              tone="green"
+            />
+          }
           title="Market growth"
           subtitle="Prices, interest, valuations"
           value={formatSignedPounds(breakdown.growthPence)}

@@ -10,7 +10,10 @@ import { Heading } from '../../components/Heading/Heading';
 import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { Text } from '../../components/Text/Text';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { type ChangeBreakdown, getNetChangePence } from '../../domain/changeBreakdown';
+import {
+  type ChangeBreakdown,
+  getNetChangePence,
+} from '../../domain/changeBreakdown';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
@@ -28,12 +31,23 @@ interface BreakdownListProps {
   periodPicker: ReactNode;
 }
 
-function describePeriod(baselineDate: CalendarDate | null, endDate: CalendarDate, today: CalendarDate): string {
-  const start = baselineDate === null ? 'your first record' : formatLongDate(baselineDate);
-  return endDate === today ? `since ${start}` : `between ${start} and ${formatLongDate(endDate)}`;
+function describePeriod(
+  baselineDate: CalendarDate | null,
+  endDate: CalendarDate,
+  today: CalendarDate,
+): string {
+  const start =
+    baselineDate === null ? 'your first record' : formatLongDate(baselineDate);
+  return endDate === today
+    ? `since ${start}`
+    : `between ${start} and ${formatLongDate(endDate)}`;
 }
 
-function BreakdownHeader({ breakdown, endDate, periodPicker }: BreakdownListProps): ReactNode {
+function BreakdownHeader({
+  breakdown,
+  endDate,
+  periodPicker,
+}: BreakdownListProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { formatPounds, formatSignedPounds } = useFormatter();
   const today = useToday();
@@ -43,16 +57,23 @@ function BreakdownHeader({ breakdown, endDate, periodPicker }: BreakdownListProp
     <View style={styles.header}>
       {periodPicker}
       <View>
-        <Figure text={formatSignedPounds(changePence)} color={getChangeColor(changePence)} />
+        <Figure
+          text={formatSignedPounds(changePence)}
+          color={getChangeColor(changePence)}
+        />
         <Text variant="caption" color="textSecondary">
-          From {formatPounds(breakdown.startPence)} to {formatPounds(breakdown.endPence)}{' '}
+          From {formatPounds(breakdown.startPence)} to{' '}
+          {formatPounds(breakdown.endPence)}{' '}
           {describePeriod(breakdown.baselineDate, endDate, today)}
         </Text>
       </View>
       {breakdown.holdingChanges.length > 0 && (
         <>
           <Card>
-            <WaterfallChart lines={breakdown} endLabel={endDate === today ? 'Now' : 'End'} />
+            <WaterfallChart
+              lines={breakdown}
+              endLabel={endDate === today ? 'Now' : 'End'}
+            />
           </Card>
           <BreakdownLines breakdown={breakdown} />
           <Heading title="Biggest movers" />
@@ -76,13 +97,17 @@ export function BreakdownList(props: BreakdownListProps): ReactNode {
       ListHeaderComponent={<BreakdownHeader {...props} />}
       ListEmptyComponent={
         <EmptyState
-          illustration={<IconBadge icon="chart-waterfall" tone="cyan" size={72} />}
+          illustration={
+            <IconBadge icon="chart-waterfall" tone="cyan" size={72} />
+          }
           title="Nothing moved"
           message="Update a value, record a payment or try a longer period."
         />
       }
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === holdingChanges.length - 1}>
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === holdingChanges.length - 1}>
           <HoldingChangeRow change={item} />
         </CardSegment>
       )}

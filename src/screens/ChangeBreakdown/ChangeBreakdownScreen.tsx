@@ -22,25 +22,39 @@ const TITLE = 'What moved';
 function ChangeBreakdownContent(): ReactNode {
   const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>('1M');
-  const period = typeof selection === 'string' ? getPresetPeriod(selection, today) : selection;
+  const period =
+    typeof selection === 'string'
+      ? getPresetPeriod(selection, today)
+      : selection;
   const query = useChangeBreakdown(period);
 
   function chooseDates(): void {
-    setSelection({ ...period, startDate: period.startDate ?? getMonthStart(today) });
+    setSelection({
+      ...period,
+      startDate: period.startDate ?? getMonthStart(today),
+    });
   }
 
   return (
     <Screen>
       <NavigationHeader
         title={TITLE}
-        trailing={<IconButton icon="calendar-range-outline" accessibilityLabel="Choose dates" onPress={chooseDates} />}
+        trailing={
+          <IconButton
+            icon="calendar-range-outline"
+            accessibilityLabel="Choose dates"
+            onPress={chooseDates}
+          />
+        }
       />
       <QueryView query={query}>
         {breakdown => (
           <BreakdownList
             breakdown={breakdown}
             endDate={period.endDate}
-            periodPicker={<PeriodPicker selection={selection} onChange={setSelection} />}
+            periodPicker={
+              <PeriodPicker selection={selection} onChange={setSelection} />
+            }
           />
         )}
       </QueryView>
@@ -54,10 +68,15 @@ function ProRequired(): ReactNode {
   return (
     <ScrollScreen fixedHeader={<NavigationHeader title={TITLE} />}>
       <EmptyState
-        illustration={<IconBadge icon="chart-waterfall" tone="cyan" size={72} />}
+        illustration={
+          <IconBadge icon="chart-waterfall" tone="cyan" size={72} />
+        }
         title="What moved is part of Pro"
         message="See how much of each change was your saving, and how much was the market.">
-        <Button label="See Farthing Pro" onPress={() => navigation.navigate('Paywall')} />
+        <Button
+          label="See Farthing Pro"
+          onPress={() => navigation.navigate('Paywall')}
+        />
       </EmptyState>
     </ScrollScreen>
   );

@@ -4,28 +4,49 @@ import type { ReactNode } from 'react';
 import { CategoryBadge } from '../../components/CategoryBadge/CategoryBadge';
 import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { getNetChangePence, type HoldingChange } from '../../domain/changeBreakdown';
+import {
+  getNetChangePence,
+  type HoldingChange,
+} from '../../domain/changeBreakdown';
 import type { Formatter } from '../../domain/formatter';
 import { isLiability } from '../../domain/holding';
 import { useFormatter } from '../../hooks/useFormatter';
 
 function describeChange(change: HoldingChange, formatter: Formatter): string {
-  const isDebt = change.holding !== null && isLiability(change.holding.category);
-  const [inwardLabel, outwardLabel] = isDebt ? ['repaid', 'borrowed'] : ['paid in', 'taken out'];
-  const [gainLabel, lossLabel] = isDebt ? ['less owed', 'more owed'] : ['growth', 'fall'];
+  const isDebt =
+    change.holding !== null && isLiability(change.holding.category);
+  const [inwardLabel, outwardLabel] = isDebt
+    ? ['repaid', 'borrowed']
+    : ['paid in', 'taken out'];
+  const [gainLabel, lossLabel] = isDebt
+    ? ['less owed', 'more owed']
+    : ['growth', 'fall'];
   const parts = [
     { pence: change.addedPence, label: 'added' },
-    { pence: change.contributionsPence, label: change.contributionsPence > 0 ? inwardLabel : outwardLabel },
-    { pence: change.growthPence, label: change.growthPence > 0 ? gainLabel : lossLabel },
+    {
+      pence: change.contributionsPence,
+      label: change.contributionsPence > 0 ? inwardLabel : outwardLabel,
+    },
+    {
+      pence: change.growthPence,
+      label: change.growthPence > 0 ? gainLabel : lossLabel,
+    },
     { pence: change.removedPence, label: 'removed' },
   ];
   return parts
     .filter(({ pence }) => pence !== 0)
-    .map(({ pence, label }) => `${formatter.formatPounds(Math.abs(pence))} ${label}`)
+    .map(
+      ({ pence, label }) =>
+        `${formatter.formatPounds(Math.abs(pence))} ${label}`,
+    )
     .join(' · ');
 }
 
-export function HoldingChangeRow({ change }: { change: HoldingChange }): ReactNode {
+export function HoldingChangeRow({
+  change,
+}: {
+  change: HoldingChange;
+}): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { holding, holdingId } = change;
@@ -42,6 +63,10 @@ export function HoldingChangeRow({ change }: { change: HoldingChange }): ReactNo
       onPress={() => navigation.navigate('HoldingDetail', { holdingId })}
     />
   ) : (
-    <ListRow {...figures} leading={<IconBadge icon="trash-can-outline" tone="grey" />} title="Deleted holding" />
+    <ListRow
+      {...figures}
+      leading={<IconBadge icon="trash-can-outline" tone="grey" />}
+      title="Deleted holding"
+    />
   );
 }

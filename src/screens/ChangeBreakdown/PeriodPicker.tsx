@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 
 import { DateField } from '../../components/Field/DateField';
 import { RANGE_LABELS } from '../../components/RangePills/RangePills';
-import { type Segment, SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import {
+  type Segment,
+  SegmentedControl,
+} from '../../components/SegmentedControl/SegmentedControl';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { PresetPeriod } from '../../domain/changeBreakdown';
 import { useToday } from '../../hooks/useToday';
 
-export type PeriodSelection = PresetPeriod | { startDate: CalendarDate; endDate: CalendarDate };
+export type PeriodSelection =
+  PresetPeriod | { startDate: CalendarDate; endDate: CalendarDate };
 
 const SEGMENTS: Segment<PresetPeriod>[] = [
   { value: '1M', label: '1M', accessibilityLabel: RANGE_LABELS['1M'] },
@@ -22,13 +26,21 @@ interface PeriodPickerProps {
   onChange(selection: PeriodSelection): void;
 }
 
-export function PeriodPicker({ selection, onChange }: PeriodPickerProps): ReactNode {
+export function PeriodPicker({
+  selection,
+  onChange,
+}: PeriodPickerProps): ReactNode {
   const today = useToday();
   const isPreset = typeof selection === 'string';
 
   return (
     <>
-      <SegmentedControl accessibilityLabel="Period" segments={SEGMENTS} value={isPreset ? selection : null} onChange={onChange} />
+      <SegmentedControl
+        accessibilityLabel="Period"
+        segments={SEGMENTS}
+        value={isPreset ? selection : null}
+        onChange={onChange}
+      />
       {!isPreset && (
         <>
           <DateField

@@ -12,7 +12,11 @@ import { getToneColors } from '../../styles/tones';
 import { PLOT_HEIGHT, themedStyles } from './styles';
 import { type BarExtent, layOutWaterfall } from './waterfallLayout';
 
-function Bar({ bottom, height, color }: BarExtent & { color?: string }): ReactNode {
+function Bar({
+  bottom,
+  height,
+  color,
+}: BarExtent & { color?: string }): ReactNode {
   const styles = useStyles(themedStyles);
   const animatedBottom = useAnimatedFraction(bottom);
   const animatedHeight = useAnimatedFraction(height);
@@ -21,7 +25,11 @@ function Bar({ bottom, height, color }: BarExtent & { color?: string }): ReactNo
     height: animatedHeight.get() * PLOT_HEIGHT,
   }));
 
-  return <Animated.View style={[styles.bar, { backgroundColor: color }, animatedStyle]} />;
+  return (
+    <Animated.View
+      style={[styles.bar, { backgroundColor: color }, animatedStyle]}
+    />
+  );
 }
 
 interface WaterfallChartProps {
@@ -29,7 +37,10 @@ interface WaterfallChartProps {
   endLabel: string;
 }
 
-export function WaterfallChart({ lines, endLabel }: WaterfallChartProps): ReactNode {
+export function WaterfallChart({
+  lines,
+  endLabel,
+}: WaterfallChartProps): ReactNode {
   const styles = useStyles(themedStyles);
   const theme = useTheme();
   const { formatPounds } = useFormatter();
@@ -50,7 +61,13 @@ export function WaterfallChart({ lines, endLabel }: WaterfallChartProps): ReactN
           <View style={styles.plot}>
             <Bar {...extent} color={columns[index]?.color} />
           </View>
-          <Text variant="tag" weight="regular" color="textSecondary" align="center" allowFontScaling={false} style={styles.columnLabel}>
+          <Text
+            variant="tag"
+            weight="regular"
+            color="textSecondary"
+            align="center"
+            allowFontScaling={false}
+            style={styles.columnLabel}>
             {columns[index]?.label}
           </Text>
         </View>

@@ -18,12 +18,21 @@ export function layOutWaterfall(lines: ChangeLines): BarExtent[] {
   const afterContributions = startPence + lines.contributionsPence;
   const afterGrowth = afterContributions + lines.growthPence;
   const afterAdded = afterGrowth + lines.addedPence;
-  const levels = [startPence, afterContributions, afterGrowth, afterAdded, endPence];
+  const levels = [
+    startPence,
+    afterContributions,
+    afterGrowth,
+    afterAdded,
+    endPence,
+  ];
 
   const minLevel = Math.min(...levels);
   const maxLevel = Math.max(...levels);
   const extension = (maxLevel - minLevel) * BASE_EXTENSION;
-  const base = Math.min(Math.max(0, minLevel - extension), maxLevel + extension);
+  const base = Math.min(
+    Math.max(0, minLevel - extension),
+    maxLevel + extension,
+  );
   const axisMin = Math.min(base, minLevel);
   const axisSpan = Math.max(base, maxLevel) - axisMin || 1;
 

@@ -21,7 +21,12 @@ interface BalanceCardProps {
   tone: Tone;
 }
 
-function BalanceCard({ label, totalPence, icon, tone }: BalanceCardProps): ReactNode {
+function BalanceCard({
+  label,
+  totalPence,
+  icon,
+  tone,
+}: BalanceCardProps): ReactNode {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const isStacked = useIsLargeText();
@@ -43,13 +48,27 @@ function BalanceCard({ label, totalPence, icon, tone }: BalanceCardProps): React
   );
 }
 
-export function BalanceCards({ summary }: { summary: NetWorthSummary }): ReactNode {
+export function BalanceCards({
+  summary,
+}: {
+  summary: NetWorthSummary;
+}): ReactNode {
   const styles = useStyles(themedStyles);
   const isStacked = useIsLargeText();
   return (
     <View style={[styles.balanceCards, !isStacked && styles.row]}>
-      <BalanceCard label="Own" totalPence={summary.assetsPence} icon="arrow-up" tone="green" />
-      <BalanceCard label="Owe" totalPence={summary.liabilitiesPence} icon="arrow-down" tone="red" />
+      <BalanceCard
+        label="Own"
+        totalPence={summary.assetsPence}
+        icon="arrow-up"
+        tone="green"
+      />
+      <BalanceCard
+        label="Owe"
+        totalPence={summary.liabilitiesPence}
+        icon="arrow-down"
+        tone="red"
+      />
     </View>
   );
 }

@@ -11,7 +11,10 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
 import { QueryView } from '../../components/QueryView/QueryView';
 import { Text } from '../../components/Text/Text';
-import { type ChangeLines, getPresetPeriod } from '../../domain/changeBreakdown';
+import {
+  type ChangeLines,
+  getPresetPeriod,
+} from '../../domain/changeBreakdown';
 import { useChangeBreakdown } from '../../hooks/useChangeBreakdown';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsPro } from '../../hooks/useIsPro';
@@ -20,21 +23,38 @@ import { useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { themedStyles } from './styles';
 
-function SummaryCard({ lines, onPress }: { lines: ChangeLines; onPress(): void }): ReactNode {
+function SummaryCard({
+  lines,
+  onPress,
+}: {
+  lines: ChangeLines;
+  onPress(): void;
+}): ReactNode {
   const styles = useStyles(themedStyles);
   const { formatSignedPounds } = useFormatter();
   const { contributionsPence, growthPence } = lines;
-  const contributionsLabel = contributionsPence < 0 ? 'You took out' : 'You paid in';
+  const contributionsLabel =
+    contributionsPence < 0 ? 'You took out' : 'You paid in';
   const contributions = formatSignedPounds(contributionsPence);
   const growth = formatSignedPounds(growthPence);
 
   return (
-    <Card accessibilityLabel={`What moved in the past month: ${contributionsLabel} ${contributions}, growth ${growth}`} onPress={onPress}>
+    <Card
+      accessibilityLabel={`What moved in the past month: ${contributionsLabel} ${contributions}, growth ${growth}`}
+      onPress={onPress}>
       <StackedBar
         accessibilityLabel="Payments beside growth"
         segments={[
-          { key: 'contributions', weight: Math.abs(contributionsPence), tone: 'violet' },
-          { key: 'growth', weight: Math.abs(growthPence), tone: growthPence < 0 ? 'red' : 'green' },
+          {
+            key: 'contributions',
+            weight: Math.abs(contributionsPence),
+            tone: 'violet',
+          },
+          {
+            key: 'growth',
+            weight: Math.abs(growthPence),
+            tone: growthPence < 0 ? 'red' : 'green',
+          },
         ]}
       />
       <View style={styles.breakdownFigures}>
@@ -59,8 +79,13 @@ function PastMonthSummary({ onPress }: { onPress(): void }): ReactNode {
   const query = useChangeBreakdown(getPresetPeriod('1M', useToday()));
   return (
     <>
-      <Heading title="What moved" trailing={<Pill label="Past month" onPress={onPress} />} />
-      <QueryView query={query}>{lines => <SummaryCard lines={lines} onPress={onPress} />}</QueryView>
+      <Heading
+        title="What moved"
+        trailing={<Pill label="Past month" onPress={onPress} />}
+      />
+      <QueryView query={query}>
+        {lines => <SummaryCard lines={lines} onPress={onPress} />}
+      </QueryView>
     </>
   );
 }
@@ -69,7 +94,8 @@ export function ChangeBreakdownCard(): ReactNode {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const requirePro = useProGate();
-  const openBreakdown = (): void => requirePro(() => navigation.navigate('ChangeBreakdown'));
+  const openBreakdown = (): void =>
+    requirePro(() => navigation.navigate('ChangeBreakdown'));
 
   return isPro ? (
     <PastMonthSummary onPress={openBreakdown} />

@@ -32,13 +32,22 @@ function describeChange(
   if (changePence === 0) {
     return { icon: 'trending-neutral', text: `No change ${sinceText}` };
   }
-  const changePct = calculateChangePct(previousSnapshot.netWorthPence, netWorthPence);
+  const changePct = calculateChangePct(
+    previousSnapshot.netWorthPence,
+    netWorthPence,
+  );
   // A change of under £1 would round to "£0".
-  const formatChange = Math.abs(changePence) < 100 ? formatter.formatSignedExact : formatter.formatSignedPounds;
+  const formatChange =
+    Math.abs(changePence) < 100
+      ? formatter.formatSignedExact
+      : formatter.formatSignedPounds;
   return {
     icon: changePence > 0 ? 'trending-up' : 'trending-down',
     emphasis: formatChange(changePence),
-    text: changePct === null ? sinceText : `(${formatSignedPercent(changePct)}) ${sinceText}`,
+    text:
+      changePct === null
+        ? sinceText
+        : `(${formatSignedPercent(changePct)}) ${sinceText}`,
   };
 }
 
@@ -47,7 +56,10 @@ interface ChangeChipProps {
   scrubbedDate: CalendarDate | null;
 }
 
-export function ChangeChip({ summary, scrubbedDate }: ChangeChipProps): ReactNode {
+export function ChangeChip({
+  summary,
+  scrubbedDate,
+}: ChangeChipProps): ReactNode {
   const styles = useStyles(themedStyles);
   const formatter = useFormatter();
   const today = useToday();

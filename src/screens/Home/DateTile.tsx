@@ -13,11 +13,23 @@ export function DateTile(): ReactNode {
   const today = useToday();
 
   return (
-    <View accessible role="img" aria-label={`Today is ${formatLongDate(today)}`} style={styles.dateTile}>
-      <Text variant="caption" weight="medium" color="tileAccent" allowFontScaling={false}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Today is ${formatLongDate(today)}`}
+      style={styles.dateTile}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color="tileAccent"
+        allowFontScaling={false}>
         {dayjs(today).format('MMM')}
       </Text>
-      <Text variant="subheading" color="tileAccent" allowFontScaling={false} style={styles.dateTileDay}>
+      <Text
+        variant="subheading"
+        color="tileAccent"
+        allowFontScaling={false}
+        style={styles.dateTileDay}>
         {dayjs(today).format('D')}
       </Text>
     </View>

@@ -16,7 +16,11 @@ export function HomeScreen(): ReactNode {
     <QueryView query={summaryQuery}>
       {summary => (
         <ScrollScreen fullBleedHeader={<NetWorthHeader summary={summary} />}>
-          {hasHoldings ? <BalanceCards summary={summary} /> : <FirstHoldingCard />}
+          {hasHoldings ? (
+            <BalanceCards summary={summary} />
+          ) : (
+            <FirstHoldingCard />
+          )}
           {hasHoldings && <ChangeBreakdownCard />}
         </ScrollScreen>
       )}

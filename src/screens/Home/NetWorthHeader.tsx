@@ -48,20 +48,32 @@ function Headline({ summary, scrubbedPoint }: HeadlineProps): ReactNode {
           <Text role="heading" weight="medium" color="textOnGradient">
             Net worth
           </Text>
-          <Figure testID="net-worth" text={formatPounds(scrubbedPoint?.valuePence ?? summary.netWorthPence)} />
+          <Figure
+            testID="net-worth"
+            text={formatPounds(
+              scrubbedPoint?.valuePence ?? summary.netWorthPence,
+            )}
+          />
         </View>
         <View style={styles.headlineActions}>
           <PrivacyButton />
           <DateTile />
         </View>
       </View>
-      <ChangeChip summary={summary} scrubbedDate={scrubbedPoint?.date ?? null} />
+      <ChangeChip
+        summary={summary}
+        scrubbedDate={scrubbedPoint?.date ?? null}
+      />
     </View>
   );
 }
 
 /** Holds the scrubbed point, so that scrubbing re-renders nothing below it. */
-export function NetWorthHeader({ summary }: { summary: NetWorthSummary }): ReactNode {
+export function NetWorthHeader({
+  summary,
+}: {
+  summary: NetWorthSummary;
+}): ReactNode {
   const styles = useStyles(themedStyles);
   const { colorScheme } = useTheme();
   const [range, setRange] = useState<HistoryRange>('1Y');
