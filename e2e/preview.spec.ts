@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { driveFakes, openApp, restartApp } from './support/app';
+import { driveFakes, openApp, pickFile, restartApp } from './support/app';
 import { expect, test } from './support/test';
 
 /** Returns the first value of the result of `sql`, on the app's database. */
@@ -49,6 +49,40 @@ test('a reload keeps the store’s entitlement', async ({ page }) => {
 
   const status = driveFakes(page, fakes => fakes.billing.entitlement.status);
   expect(await status).toBe('purchased');
+});
+
+test('the file picker returns the chosen file', async ({ page }) => {
+  await openApp(page);
+  let result;
+
+  await pickFile(
+    page,
+    async () => {
+      result = driveFakes(page, ({ files }) =>
+        files.pickFile({ maxByteCount: 100 }),
+      );
+    },
+    { name: 'balances.csv', content: 'ab' },
+  );
+
+  expect(await result).toEqual({
+    status: 'picked',
+    name: 'balances.csv',
+    bytes: new Uint8Array([97, 98]),
+  });
+});
+
+test('a shared file is downloaded', async ({ page }) => {
+  await openApp(page);
+  const download = page.waitForEvent('download');
+
+  await driveFakes(page, ({ files }) =>
+    files.shareFiles([
+      { name: 'goals.csv', mimeType: 'text/csv', content: '' },
+    ]),
+  );
+
+  expect((await download).suggestedFilename()).toBe('goals.csv');
 });
 
 test.describe('on a wide window', () => {
