@@ -81,19 +81,18 @@ export function useChartScrub({
     [xPositions, activeIndex, reportIndex],
   );
 
-  const panCallbacks = {
+  const drag = usePanGesture({
     onActivate: selectPoint,
     onUpdate: selectPoint,
     onDeactivate: clearSelection,
-  };
-  const drag = usePanGesture({
-    ...panCallbacks,
     activeOffsetX: [-6, 6],
     failOffsetY: [-12, 12],
     testID,
   });
   const hold = usePanGesture({
-    ...panCallbacks,
+    onActivate: selectPoint,
+    onUpdate: selectPoint,
+    onDeactivate: clearSelection,
     activateAfterLongPress: HOLD_DELAY_MS,
   });
   const tap = useTapGesture({
