@@ -22,3 +22,13 @@ export type GoalDetails = Omit<Goal, 'id' | 'createdAt' | 'chosenMonthlyPence'>;
 
 /** Years of spending in a FIRE target, which is a 4% withdrawal rate. */
 export const ANNUAL_SPEND_MULTIPLE = 25;
+
+export const GOAL_TYPE_LABELS: Record<
+  GoalType,
+  { label: string; defaultName: string }
+> = {
+  retirement: { label: 'Retirement', defaultName: 'Retirement' },
+  house: { label: 'House deposit', defaultName: 'House deposit' },
+  fire: { label: 'FIRE', defaultName: 'Financial independence' },
+  custom: { label: 'Custom', defaultName: 'My goal' },
+};

@@ -9,7 +9,7 @@ import { toNetWorthPence } from './holding';
 import type { ValuedHolding } from './valuedHolding';
 
 /** `reached` and `missed` apply from the month of the target date. */
-export type GoalStatus = 'saving' | 'alreadyOnTrack' | 'reached' | 'missed';
+type GoalStatus = 'saving' | 'alreadyOnTrack' | 'reached' | 'missed';
 
 /** The one projection behind every figure that the app shows for a goal. */
 export interface GoalPlan extends GoalInputs {
@@ -32,10 +32,9 @@ interface GoalPlanContext {
   holdings: readonly ValuedHolding[];
   today: CalendarDate;
   defaultGrowthRatePct: number;
-  isPro: boolean;
 }
 
-export function sumNetValuePence(holdings: readonly ValuedHolding[]): number {
+function sumNetValuePence(holdings: readonly ValuedHolding[]): number {
   return holdings.reduce(
     (sum, { category, valuePence }) =>
       sum + toNetWorthPence(category, valuePence),
@@ -61,7 +60,7 @@ function calculateRequirement(
   };
 }
 
-function buildGoalPlan(
+export function buildGoalPlan(
   goal: Goal,
   context: GoalPlanContext,
 ): Omit<GoalPlan, 'isReadOnly'> {
@@ -95,7 +94,7 @@ function buildGoalPlan(
 /** `goals` must be oldest first: without Pro, only the first is editable. */
 export function buildGoalPlans(
   goals: readonly Goal[],
-  context: GoalPlanContext,
+  context: GoalPlanContext & { isPro: boolean },
 ): GoalPlan[] {
   return goals.map((goal, index) => ({
     ...buildGoalPlan(goal, context),

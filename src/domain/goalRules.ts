@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type CalendarDate, countCalendarMonthsBetween } from './calendarDate';
-import { GOAL_TYPES, type GoalDetails, type GoalType } from './goal';
+import { type Goal, GOAL_TYPES, type GoalDetails } from './goal';
 import type { Holding } from './holding';
 import { isGoalInclusionAmbiguous } from './holdingRules';
 import {
@@ -51,20 +51,35 @@ export function assertTargetDateInRange(
   }
 }
 
+type GoalReference = Pick<Goal, 'id' | 'type'>;
+
 /**
- * Returns `countsTowardGoal` for a holding whose goal changes from `fromType`
- * to `toType`. Where inclusion is ambiguous the holding is not counted until
- * the user says so, because counting it would understate the required amount.
+ * Returns `holdings` as they are once `goal` is saved and has received
+ * `movedHoldingIds`. An unaffected holding is returned as the same object.
+ * Where inclusion becomes ambiguous, the holding is not counted until the user
+ * says so, because counting it would understate the required amount.
  */
-export function resolveGoalInclusion(
-  holding: Holding,
-  fromType: GoalType,
-  toType: GoalType,
-): boolean {
-  if (isGoalInclusionAmbiguous(holding, toType)) {
-    return false;
-  }
-  return (
-    holding.countsTowardGoal || isGoalInclusionAmbiguous(holding, fromType)
-  );
+export function reassignHoldings<Item extends Holding>(
+  holdings: readonly Item[],
+  storedGoals: readonly GoalReference[],
+  goal: GoalReference,
+  movedHoldingIds: readonly string[],
+): Item[] {
+  return holdings.map(holding => {
+    const wasAmbiguous = storedGoals.some(
+      ({ id, type }) =>
+        id === holding.goalId && isGoalInclusionAmbiguous(holding, type),
+    );
+    const isAmbiguous = isGoalInclusionAmbiguous(holding, goal.type);
+    const isAffected =
+      holding.goalId === goal.id
+        ? wasAmbiguous !== isAmbiguous
+        : movedHoldingIds.includes(holding.id);
+    if (!isAffected) {
+      return holding;
+    }
+    const countsTowardGoal =
+      !isAmbiguous && (holding.countsTowardGoal || wasAmbiguous);
+    return { ...holding, goalId: goal.id, countsTowardGoal };
+  });
 }

@@ -3,26 +3,22 @@ import {
   deleteGoalById,
   findGoal,
   insertGoal,
+  listGoals,
   updateGoalFields,
 } from '../db/goalRepository';
-import {
-  listHoldings,
-  listHoldingsById,
-  updateHoldingGoal,
-} from '../db/holdingRepository';
+import { listHoldings, updateHoldingGoal } from '../db/holdingRepository';
 import { toCalendarDate } from '../domain/calendarDate';
 import type { Goal, GoalDetails } from '../domain/goal';
 import {
   assertTargetDateInRange,
   goalAmountsSchema,
   goalDetailsSchema,
-  resolveGoalInclusion,
+  reassignHoldings,
 } from '../domain/goalRules';
 import type { Holding } from '../domain/holding';
-import { isGoalInclusionAmbiguous } from '../domain/holdingRules';
 import type { OperationContext, Undoable } from './operation';
 
-export interface GoalInput {
+interface GoalInput {
   details: GoalDetails;
   /** Holdings of other goals to move to this one. */
   holdingIds?: readonly string[];
@@ -36,26 +32,30 @@ async function requireGoal(executor: Executor, goalId: string): Promise<Goal> {
   return goal;
 }
 
-async function listGoalHoldings(
-  executor: Executor,
-  goalId: string,
-): Promise<Holding[]> {
-  const holdings = await listHoldings(executor);
-  return holdings.filter(holding => holding.goalId === goalId);
-}
-
-async function assignHoldings(
+async function writeGoalAssignments(
   executor: Executor,
   holdings: readonly Holding[],
-  goal: Goal,
 ): Promise<void> {
-  for (const holding of holdings) {
-    const { type } = await requireGoal(executor, holding.goalId);
-    await updateHoldingGoal(executor, holding.id, {
-      goalId: goal.id,
-      countsTowardGoal: resolveGoalInclusion(holding, type, goal.type),
-    });
+  for (const { id, goalId, countsTowardGoal } of holdings) {
+    await updateHoldingGoal(executor, id, { goalId, countsTowardGoal });
   }
+}
+
+/** Must run before a change to `goal.type` is stored, as it compares the two. */
+async function assignHoldings(
+  executor: Executor,
+  goal: Goal,
+  holdingIds: readonly string[],
+): Promise<void> {
+  const holdings = await listHoldings(executor);
+  const storedGoals = await listGoals(executor);
+  const changedHoldings = reassignHoldings(
+    holdings,
+    storedGoals,
+    goal,
+    holdingIds,
+  ).filter((holding, index) => holding !== holdings[index]);
+  await writeGoalAssignments(executor, changedHoldings);
 }
 
 export async function addGoal(
@@ -72,8 +72,7 @@ export async function addGoal(
 
   await database.transaction(async executor => {
     await insertGoal(executor, goal);
-    const holdings = await listHoldingsById(executor, holdingIds);
-    await assignHoldings(executor, holdings, goal);
+    await assignHoldings(executor, goal, holdingIds);
   });
   return goal;
 }
@@ -90,17 +89,7 @@ export async function updateGoal(
     if (changes.targetDate !== goal.targetDate) {
       assertTargetDateInRange(changes.targetDate, toCalendarDate(clock.now()));
     }
-    const retypedHoldings = (await listGoalHoldings(executor, goalId)).filter(
-      holding =>
-        isGoalInclusionAmbiguous(holding, goal.type) !==
-        isGoalInclusionAmbiguous(holding, changes.type),
-    );
-    const movedHoldings = await listHoldingsById(executor, holdingIds);
-    // Runs first, because it reads the goal's previous type.
-    await assignHoldings(executor, [...retypedHoldings, ...movedHoldings], {
-      ...goal,
-      ...changes,
-    });
+    await assignHoldings(executor, { ...goal, ...changes }, holdingIds);
     await updateGoalFields(executor, goalId, changes);
   });
 }
@@ -118,8 +107,14 @@ export async function deleteGoal(
   return database.transaction(async executor => {
     const goal = await requireGoal(executor, goalId);
     const destination = await requireGoal(executor, destinationGoalId);
-    const holdings = await listGoalHoldings(executor, goalId);
-    await assignHoldings(executor, holdings, destination);
+    const holdings = (await listHoldings(executor)).filter(
+      holding => holding.goalId === goalId,
+    );
+    await assignHoldings(
+      executor,
+      destination,
+      holdings.map(({ id }) => id),
+    );
     await deleteGoalById(executor, goalId);
     return { undo: context => restoreGoal(context, goal, holdings) };
   });
@@ -132,9 +127,7 @@ function restoreGoal(
 ): Promise<void> {
   return database.transaction(async executor => {
     await insertGoal(executor, goal);
-    for (const { id, goalId, countsTowardGoal } of holdings) {
-      await updateHoldingGoal(executor, id, { goalId, countsTowardGoal });
-    }
+    await writeGoalAssignments(executor, holdings);
   });
 }
 

@@ -9,9 +9,7 @@ import {
 const SCALE = { max: 195_000, step: 1_000, detent: 64_783 };
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
-const scaleArbitrary = fc
-  .nat(65_000)
-  .map(detent => ({ ...SCALE, detent }));
+const scaleArbitrary = fc.nat(65_000).map(detent => ({ ...SCALE, detent }));
 
 describe('getValueAtPosition', () => {
   test.each([

@@ -11,6 +11,7 @@ export interface SliderScale {
   detent: number;
 }
 
+export const THUMB_SIZE = 28;
 const DETENT_WIDTH = 0.04;
 
 function getDetentWidth(scale: SliderScale): number {
@@ -21,7 +22,8 @@ function getDetentWidth(scale: SliderScale): number {
 export function getPositionOfValue(value: number, scale: SliderScale): number {
   'worklet';
   const detentWidth = getDetentWidth(scale);
-  const detentOffset = ((Math.sign(value - scale.detent) + 1) * detentWidth) / 2;
+  const detentOffset =
+    ((Math.sign(value - scale.detent) + 1) * detentWidth) / 2;
   return (value / scale.max) * (1 - detentWidth) + detentOffset;
 }
 

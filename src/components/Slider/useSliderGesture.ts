@@ -1,0 +1,107 @@
+import { useEffect } from 'react';
+import {
+  type ComposedGesture,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import {
+  clamp,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  getPositionOfValue,
+  getValueAtPosition,
+  type SliderScale,
+  THUMB_SIZE,
+} from './sliderScale';
+
+const SETTLE_ANIMATION = { duration: 150 };
+const ACTIVATION_OFFSET = 4;
+const SCROLL_OFFSET = 10;
+
+interface SliderGestureOptions {
+  value: number;
+  scale: SliderScale;
+  /** Distance in points between the thumb's two end positions. */
+  travelWidth: number;
+  isEnabled: boolean;
+  onStep(value: number): void;
+  onRelease(value: number): void;
+}
+
+interface SliderGesture {
+  gesture: ComposedGesture;
+  /** Position of the thumb, from 0 to 1. */
+  position: SharedValue<number>;
+}
+
+export function useSliderGesture({
+  value,
+  scale,
+  travelWidth,
+  isEnabled,
+  onStep,
+  onRelease,
+}: SliderGestureOptions): SliderGesture {
+  const restPosition = getPositionOfValue(value, scale);
+  const position = useSharedValue(restPosition);
+  const lastValue = useSharedValue(value);
+  const isDragging = useSharedValue(false);
+
+  useEffect(() => {
+    if (!isDragging.get()) {
+      lastValue.set(value);
+      position.set(withTiming(restPosition, SETTLE_ANIMATION));
+    }
+  }, [isDragging, lastValue, position, restPosition, value]);
+
+  const moveThumb = ({ x }: { x: number }): void => {
+    'worklet';
+    const nextPosition = clamp((x - THUMB_SIZE / 2) / travelWidth, 0, 1);
+    const nextValue = getValueAtPosition(nextPosition, scale);
+    position.set(nextPosition);
+    if (nextValue !== lastValue.get()) {
+      lastValue.set(nextValue);
+      scheduleOnRN(onStep, nextValue);
+    }
+  };
+
+  const releaseThumb = (): void => {
+    'worklet';
+    isDragging.set(false);
+    position.set(
+      withTiming(getPositionOfValue(lastValue.get(), scale), SETTLE_ANIMATION),
+    );
+    scheduleOnRN(onRelease, lastValue.get());
+  };
+
+  const pan = usePanGesture({
+    testID: 'slider-pan',
+    enabled: isEnabled,
+    activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
+    failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
+    onActivate: () => {
+      'worklet';
+      isDragging.set(true);
+    },
+    onUpdate: moveThumb,
+    onDeactivate: releaseThumb,
+  });
+
+  const tap = useTapGesture({
+    enabled: isEnabled,
+    maxDistance: ACTIVATION_OFFSET,
+    onActivate: event => {
+      'worklet';
+      moveThumb(event);
+      releaseThumb();
+    },
+  });
+
+  return { gesture: useCompetingGestures(pan, tap), position };
+}
