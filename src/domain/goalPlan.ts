@@ -101,3 +101,11 @@ export function buildGoalPlans(
     isReadOnly: !context.isPro && index > 0,
   }));
 }
+
+/** Returns null at the required amount, so that the choice follows it. */
+export function toChosenMonthlyPence(
+  plan: GoalPlan,
+  monthlyPence: number,
+): number | null {
+  return monthlyPence === plan.requiredMonthlyPence ? null : monthlyPence;
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '../../styles/tokens';
+
+export const CHART_HEIGHT = 104;
+
+export const styles = StyleSheet.create({
+  headerActions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  fixedWidth: { flexShrink: 0 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
+  summaryText: { flex: 1, gap: 2 },
+  savingsCard: { paddingTop: spacing.sm },
+  amountRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: -spacing.xs,
+  },
+  amountButton: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  amountText: { flexShrink: 1 },
+  chart: { marginTop: spacing.sm },
+  canvas: { height: CHART_HEIGHT },
+  targetLabel: { zIndex: 1 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  outcome: { gap: 6, marginTop: spacing.md },
+  outcomeColumns: { flexDirection: 'row', gap: spacing.sm },
+  projectedColumn: { flex: 4 },
+  gapColumn: { flex: 5 },
+  messageCard: { gap: spacing.md },
+  disclaimer: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
+});
