@@ -3,6 +3,11 @@ export type ProgressListener = (fraction: number) => void;
 
 const REPORT_INTERVAL_MS = 50;
 
+/** Lets pending renders and touches run before more synchronous work. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 /**
  * Returns a function for a long task to await between steps. At intervals it
  * calls `onProgress` and yields to the event loop, so that the UI can render.
@@ -14,7 +19,7 @@ export function createProgressReporter(
   return async fraction => {
     if (onProgress && performance.now() >= nextReportTime) {
       onProgress(fraction);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       nextReportTime = performance.now() + REPORT_INTERVAL_MS;
     }
   };

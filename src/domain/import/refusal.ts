@@ -1,10 +1,10 @@
+import { MAX_NAME_LENGTH } from '../limits';
 import {
   type Cell,
   formatCellPosition,
   getCellErrorMessage,
   type UnreadableCell,
 } from './cell';
-import { MAX_NAME_LENGTH } from '../limits';
 
 export const MAX_IMPORT_BYTE_COUNT = 10 * 1024 * 1024;
 export const MAX_IMPORT_HOLDING_COUNT = 500;
@@ -22,6 +22,8 @@ export const REFUSAL_MESSAGES = {
     'This is a spreadsheet workbook. Save it as CSV first: File › Save As › CSV in Excel, File › Export To › CSV in Numbers, or File › Download › CSV in Google Sheets.',
   notText:
     'This isn’t a CSV text file. Open it in your spreadsheet app and save it as CSV UTF-8.',
+  unreadable:
+    'This file couldn’t be opened. If it’s in cloud storage, download it to this phone and try again.',
   empty: 'This file is empty. Save your spreadsheet as CSV again.',
   noTable:
     'No dates with amounts were found. Put dates such as 31/01/2026 or Jan 2026 down one column or across one row, with the balances beside or below them.',
