@@ -12,6 +12,8 @@ import { getTaxYear } from './taxYear';
 import { getUkFigures } from './ukFigures';
 import type { ValuedHolding } from './valuedHolding';
 
+const MIN_FALLBACK_YEAR_COUNT = 5;
+
 const UNSPENDABLE_CATEGORIES: readonly Holding['category'][] = [
   'property',
   'vehicle',
@@ -90,6 +92,19 @@ export function getAnnualStatePensionPence(
     settings.annualStatePensionPence ??
     calculateFullStatePensionPence(getUkFigures(getTaxYear(today)))
   );
+}
+
+/**
+ * The stop age to show when none is funded: State Pension age, or a few years
+ * from now for a user who is close to it or past it.
+ */
+export function getFallbackStopAge({
+  birthDate,
+  today,
+}: RetirementSources): number {
+  const statePensionAge = Math.ceil(calculateStatePensionAge(birthDate));
+  const nearestAge = calculateAge(birthDate, today) + MIN_FALLBACK_YEAR_COUNT;
+  return Math.min(MAX_AGE, Math.max(statePensionAge, nearestAge));
 }
 
 export function createRetirementInputs(

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { ListCard } from '../../components/Card/ListCard';
+import { IconBadge } from '../../components/IconBadge/IconBadge';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { Pill } from '../../components/Pill/Pill';
+import { useTheme } from '../../hooks/useTheme';
+
+interface ConfidenceCardProps {
+  title: string;
+  subtitle: string;
+  isComputing?: boolean;
+  action?: { label: string; accessibilityLabel: string; onPress(): void };
+}
+
+/** What it takes to succeed in 9 out of 10 markets. */
+export function ConfidenceCard({
+  title,
+  subtitle,
+  isComputing = false,
+  action,
+}: ConfidenceCardProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconBadge icon="shield-check-outline" tone="green" />}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          isComputing ? (
+            <ActivityIndicator
+              aria-label="Calculating"
+              color={colors.textSecondary}
+            />
+          ) : (
+            action && <Pill {...action} />
+          )
+        }
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,160 @@
+import {
+  Canvas,
+  DashPathEffect,
+  Line,
+  LinearGradient,
+  Path,
+  vec,
+} from '@shopify/react-native-skia';
+import { memo, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { ChartAxis } from '../../components/ChartAxis/ChartAxis';
+import { ChartCursor } from '../../components/ChartCursor/ChartCursor';
+import { Text } from '../../components/Text/Text';
+import type { PercentileBand } from '../../domain/monteCarlo';
+import { useChartScrub } from '../../hooks/useChartScrub';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import { applyOpacity, getToneColors } from '../../styles/tones';
+import { createFanGeometry } from './fanChartGeometry';
+import { listPercentileSeries } from './percentileSeries';
+import { FAN_HEIGHT, themedStyles } from './styles';
+
+const REFERENCE_LABEL_HEIGHT = 18;
+
+export interface FanChartProps {
+  bands: PercentileBand[];
+  /** The year or age of each band. */
+  axisValues: number[];
+  /** Drawn as a level line. */
+  targetPence?: number;
+  /** The band at which work stops, drawn as an upright line. */
+  stopIndex?: number;
+  /** Must be stable. Receives an index into `bands`, or null. */
+  onScrub(index: number | null): void;
+}
+
+export const FanChart = memo(function FanChart({
+  bands,
+  axisValues,
+  targetPence,
+  stopIndex,
+  onScrub,
+}: FanChartProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const theme = useTheme();
+  const { formatCompact } = useFormatter();
+  const { width, onLayout } = useLayoutWidth();
+  const { area, lines, xPositions, toY } = useMemo(
+    () =>
+      createFanGeometry(bands, targetPence ?? 0, { width, height: FAN_HEIGHT }),
+    [bands, targetPence, width],
+  );
+  const { gesture, activeIndex } = useChartScrub({
+    xPositions,
+    onIndexChange: onScrub,
+    testID: 'fan-chart-drag',
+  });
+
+  const { tint } = getToneColors('cyan', theme);
+  const stopX = xPositions[stopIndex ?? 0] ?? 0;
+  const reference =
+    targetPence === undefined
+      ? {
+          label: 'Stop work',
+          start: vec(stopX, 0),
+          end: vec(stopX, FAN_HEIGHT),
+          labelPosition:
+            stopX < width / 2
+              ? { top: 0, left: stopX + 5 }
+              : { top: 0, right: width - stopX + 5 },
+        }
+      : {
+          label: `Target ${formatCompact(targetPence)}`,
+          start: vec(0, toY(targetPence)),
+          end: vec(width, toY(targetPence)),
+          labelPosition: {
+            top: toY(targetPence) - REFERENCE_LABEL_HEIGHT,
+            left: 0,
+          },
+        };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={`Range of outcomes from ${axisValues[0]} to ${axisValues.at(-1)}, in poor, middling and good markets`}
+          style={styles.fan}
+          onLayout={onLayout}>
+          {width > 0 && (
+            <>
+              <Canvas style={styles.canvas}>
+                <Path path={area}>
+                  <LinearGradient
+                    start={vec(0, 0)}
+                    end={vec(0, FAN_HEIGHT / 3)}
+                    colors={[
+                      applyOpacity(tint, 0.02),
+                      applyOpacity(tint, 0.18),
+                    ]}
+                  />
+                </Path>
+                <Line
+                  p1={reference.start}
+                  p2={reference.end}
+                  color={theme.colors.textSecondary}
+                  strokeWidth={1}>
+                  <DashPathEffect intervals={[3, 3]} />
+                </Line>
+                {listPercentileSeries(theme).map(
+                  ({ key, color, strokeWidth }) => (
+                    <Path
+                      key={key}
+                      path={lines[key]}
+                      color={color}
+                      style="stroke"
+                      strokeCap="round"
+                      strokeJoin="round"
+                      strokeWidth={strokeWidth}
+                    />
+                  ),
+                )}
+                <ChartCursor
+                  activeIndex={activeIndex}
+                  xPositions={xPositions}
+                  height={FAN_HEIGHT}
+                  color={theme.colors.textPrimary}
+                />
+              </Canvas>
+              <Text
+                variant="tag"
+                color="textSecondary"
+                maxFontSizeMultiplier={1.1}
+                style={[styles.referenceLabel, reference.labelPosition]}>
+                {reference.label}
+              </Text>
+            </>
+          )}
+        </View>
+      </GestureDetector>
+      <ChartAxis
+        values={axisValues}
+        xPositions={xPositions}
+        interval={
+          targetPence === undefined ? 10 : getYearInterval(bands.length)
+        }
+      />
+    </>
+  );
+});
+
+/** Keeps four-digit labels apart on the narrowest screen. */
+function getYearInterval(yearCount: number): number {
+  return [2, 5, 10].find(interval => yearCount / interval <= 5) ?? 20;
+}

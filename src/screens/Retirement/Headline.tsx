@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Figure } from '../../components/Figure/Figure';
+import { Pill } from '../../components/Pill/Pill';
+import { Text } from '../../components/Text/Text';
+import { getYear } from '../../domain/calendarDate';
+import type { AgeBalances } from '../../domain/retirement';
+import { END_AGE } from '../../domain/retirementYear';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
+import { useStyles } from '../../hooks/useStyles';
+import { themedStyles } from './styles';
+
+interface HeadlineProps {
+  outlook: RetirementOutlook;
+  stopAge: number;
+  isFunded: boolean;
+  onReset(): void;
+}
+
+function getWording({ outlook, stopAge }: HeadlineProps): {
+  lead: string;
+  figure: string;
+} {
+  const isNow = stopAge === outlook.inputs.currentAge;
+  const figure = isNow ? 'Now' : String(stopAge);
+  if (stopAge !== outlook.defaultStopAge) {
+    return {
+      lead: isNow ? 'If you stop working' : 'If you stop working at',
+      figure,
+    };
+  }
+  if (outlook.earliestStopAge === null) {
+    return { lead: 'At this pace', figure: 'No age works yet' };
+  }
+  return {
+    lead: isNow ? 'You could stop working' : 'You could stop working at',
+    figure,
+  };
+}
+
+export function Headline(props: HeadlineProps): ReactNode {
+  const { outlook, stopAge, isFunded, onReset } = props;
+  const { inputs, sources, earliestStopAge } = outlook;
+  const styles = useStyles(themedStyles);
+  const { formatPounds } = useFormatter();
+  const { lead, figure } = getWording(props);
+  const isDefaultAge = stopAge === outlook.defaultStopAge;
+  const hasAge = !isDefaultAge || earliestStopAge !== null;
+  const spending = [
+    `Spending ${formatPounds(inputs.annualSpendPence)} a year`,
+    inputs.inflationRatePct !== undefined && 'in today’s money',
+    inputs.taxRules !== undefined && 'after tax',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  return (
+    <>
+      <Text weight="medium" color="textSecondary">
+        {lead}
+      </Text>
+      <View style={styles.figureLine}>
+        <Text testID="stop-age" variant={hasAge ? 'display' : 'title'}>
+          {figure}
+        </Text>
+        {hasAge && (
+          <Pill
+            label={
+              stopAge === inputs.currentAge
+                ? `at ${stopAge}`
+                : `in ${getYear(sources.birthDate) + stopAge}`
+            }
+          />
+        )}
+        {!isDefaultAge && (
+          <View style={styles.resetAction}>
+            <Pill
+              label="Reset"
+              icon="restore"
+              variant="primary"
+              accessibilityLabel="Reset the age"
+              onPress={onReset}
+            />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {spending},{' '}
+        {isFunded
+          ? `with money lasting to ${END_AGE}`
+          : 'the money wouldn’t last'}
+        .
+      </Text>
+    </>
+  );
+}
+
+export function ScrubHeadline({
+  balances,
+}: {
+  balances: AgeBalances;
+}): ReactNode {
+  const { age, savingsPence, pensionPence } = balances;
+  const { formatCompact, formatPounds } = useFormatter();
+  return (
+    <>
+      <Text weight="medium" color="textSecondary">
+        At {age} you’d have
+      </Text>
+      <Figure text={formatPounds(savingsPence + pensionPence)} />
+      <Text variant="caption" color="textSecondary">
+        Savings {formatCompact(savingsPence)} · Pensions{' '}
+        {formatCompact(pensionPence)}
+      </Text>
+    </>
+  );
+}
