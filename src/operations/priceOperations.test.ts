@@ -36,6 +36,19 @@ test('crypto BNB and the share BNB have different prices', async () => {
   expect(holdings.map(holding => holding.valuePence)).toEqual([12_40, 512_30]);
 });
 
+test('a price that passes the balance limit does not block others', async () => {
+  await ledger.addShares('100000000000', 'AZN');
+  await ledger.addShares('100', 'VOD');
+  const quote = { kind: 'stock', priceGbp: '2', asOf: '2026-12-01T09:00:00Z' };
+
+  await saveFetchedPrices(ledger.context, [
+    { ...quote, ticker: 'AZN' },
+    { ...quote, ticker: 'VOD' },
+  ]);
+
+  expect(await ledger.getChart()).toEqual({ '2026-12-01': 200_00 });
+});
+
 describe('a holding that has never been priced', () => {
   let holdingId;
   beforeEach(async () => {

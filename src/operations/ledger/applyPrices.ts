@@ -1,10 +1,13 @@
 import { listOpenHoldingsByTicker } from '../../db/holdingRepository';
 import { findPrice, savePrice } from '../../db/priceRepository';
+import type { Holding } from '../../domain/holding';
 import {
   addFirstPrice,
   repriceTodaysEntries,
 } from '../../domain/ledger/holdingChanges';
 import { validatePrice } from '../../domain/ledger/ledgerValidation';
+import { MAX_BALANCE_PENCE } from '../../domain/limits';
+import { calculateMarketValuePence } from '../../domain/money';
 import {
   getPriceKey,
   isSamePriceKey,
@@ -19,6 +22,16 @@ import {
   setLedgerPrice,
 } from './ledgerSession';
 
+async function listPricedHoldings(
+  { executor }: LedgerSession,
+  priceKey: PriceKey,
+): Promise<Holding[]> {
+  const holdings = await listOpenHoldingsByTicker(executor, priceKey.ticker);
+  return holdings.filter(holding =>
+    isSamePriceKey(getPriceKey(holding), priceKey),
+  );
+}
+
 /** Caches `price` and revalues every open holding that it applies to. */
 async function applyPrice(
   session: LedgerSession,
@@ -30,14 +43,11 @@ async function applyPrice(
   if (price.priceGbp === cached?.priceGbp) {
     return;
   }
-  const { executor, ledgers, repricings } = session;
-  for (const holding of await listOpenHoldingsByTicker(
-    executor,
-    price.ticker,
-  )) {
+  const { ledgers, repricings } = session;
+  for (const holding of await listPricedHoldings(session, price)) {
     if (cached === null || isCorrection) {
       await loadLedger(session, holding.id);
-    } else if (isSamePriceKey(getPriceKey(holding), price)) {
+    } else {
       repricings.set(holding.id, { holding, priceGbp: price.priceGbp });
     }
   }
@@ -53,6 +63,19 @@ async function applyPrice(
   }
 }
 
+async function exceedsBalanceLimit(
+  session: LedgerSession,
+  price: Price,
+): Promise<boolean> {
+  const holdings = await listPricedHoldings(session, price);
+  return holdings.some(
+    ({ quantity }) =>
+      calculateMarketValuePence(quantity ?? '0', price.priceGbp) >
+      MAX_BALANCE_PENCE,
+  );
+}
+
+/** Skips a price that a holding cannot take, so that other tickers still save. */
 export async function applyFetchedQuote(
   session: LedgerSession,
   quote: PriceQuote,
@@ -60,7 +83,9 @@ export async function applyFetchedQuote(
   validatePrice(quote.priceGbp);
   const cached = await findPrice(session.executor, quote);
   const price = mergeFetchedQuote(cached, quote, session.now);
-  await applyPrice(session, price, cached, false);
+  if (!(await exceedsBalanceLimit(session, price))) {
+    await applyPrice(session, price, cached, false);
+  }
 }
 
 export async function applyManualPrice(

@@ -16,7 +16,6 @@ import {
 import { LedgerError } from '../../domain/ledger/ledgerError';
 import {
   calculatePositionPence,
-  type Position,
   type Replay,
   replayEntries,
 } from '../../domain/ledger/replayEntries';
@@ -59,16 +58,6 @@ function getLatest(dates: readonly CalendarDate[]): CalendarDate {
   return dates.reduce((last, date) => (date > last ? date : last));
 }
 
-function assertWithinLimit(
-  holding: Holding,
-  position: Position | undefined,
-  priceGbp: string | null,
-): void {
-  if (calculatePositionPence(position, priceGbp) > MAX_BALANCE_PENCE) {
-    throw new LedgerError('balanceTooLarge', holding.id);
-  }
-}
-
 /** Updates the columns of the holding that cache its entries' outcome. */
 function deriveHolding(
   session: LedgerSession,
@@ -76,7 +65,9 @@ function deriveHolding(
   { entries, positions }: Replay,
 ): Holding {
   const position = positions[positions.length - 1];
-  assertWithinLimit(holding, position, priceGbp);
+  if (calculatePositionPence(position, priceGbp) > MAX_BALANCE_PENCE) {
+    throw new LedgerError('balanceTooLarge', holding.id);
+  }
   const lastEntry = findLastEntry(entries);
   const archivedAt = lastEntry?.isClosing
     ? ([holding.archivedAt, session.now].find(
@@ -200,7 +191,6 @@ async function calculateRepricingChanges(
 ): Promise<LedgerChanges> {
   const { quantity } = holding;
   const position = { date, balancePence: 0, quantity, priceGbp };
-  assertWithinLimit(holding, position, priceGbp);
   const shares = await listSharesFrom(executor, holding.id, date);
   return {
     ...NO_ROW_CHANGES,

@@ -12,12 +12,12 @@ import {
   ensureSnapshots,
 } from '../../db/snapshotRepository';
 import type { OperationContext, Undoable } from '../operation';
-import { calculateSessionChanges, type LedgerChanges } from './sessionChanges';
 import {
   createLedgerSession,
   type LedgerSession,
   type UndoStep,
 } from './ledgerSession';
+import { calculateSessionChanges, type LedgerChanges } from './sessionChanges';
 import { applyLedgerUndo, createLedgerUndo } from './undoLedger';
 
 /** The other entry of a transfer stays, so no other holding's value changes. */
