@@ -17,6 +17,7 @@ import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { setGoalAmounts } from '../../operations/goalOperations';
 import { formatMonthAndYear } from '../../utils/formatDate';
+import { formatNeededPounds } from '../../utils/formatGoal';
 import { ChanceHeadline } from './ChanceHeadline';
 import { ConfidenceCard } from './ConfidenceCard';
 import { OutcomeRange } from './OutcomeRange';
@@ -65,20 +66,20 @@ function GoalConfidence({ plan, simulation }: GoalResultsProps): ReactNode {
 
 function GoalResults({ plan, simulation }: GoalResultsProps): ReactNode {
   const { bands, successRate } = simulation;
-  const { formatPounds } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
   const years = useMemo(
     () => bands.map(band => getYear(addMonths(today, band.monthCount))),
     [bands, today],
   );
-  const monthly = formatPounds(roundUpToPound(plan.monthlyPence));
+  const monthly = formatNeededPounds(plan.monthlyPence, formatter);
   const targetDate = formatMonthAndYear(plan.goal.targetDate);
 
   return (
     <>
       <ChanceHeadline
         successRate={successRate}
-        outcome={`Saving ${monthly} a month, you’d have ${formatPounds(plan.targetPence)} by ${targetDate}`}
+        outcome={`Saving ${monthly} a month, you’d have ${formatter.formatPounds(plan.targetPence)} by ${targetDate}`}
       />
       <Card>
         <OutcomeRange

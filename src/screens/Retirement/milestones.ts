@@ -1,5 +1,5 @@
-import type { RetirementInputs } from '../../domain/retirementYear';
 import type { AgeBalances } from '../../domain/retirement';
+import type { RetirementInputs } from '../../domain/retirementYear';
 
 export interface Milestone {
   kind: 'stop' | 'pensionAccess' | 'lifetimeIsaAccess' | 'statePension';
