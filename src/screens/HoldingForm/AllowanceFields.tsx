@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
+import { FormTextField } from '../../components/Field/FormTextField';
+import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
+import { previewAmounts } from '../../domain/entryForms';
+import { getTaxTreatment } from '../../domain/holding';
+import type { HoldingFormValues } from '../../domain/holdingForm';
+import { getDefaultPaymentSource } from '../../domain/ledger/payments';
+import { useToday } from '../../hooks/useToday';
+import { useSetHoldingField } from './useSetHoldingField';
+
+/** "Paid in since 6 April", for a new ISA or pension. */
+export function AllowanceFields({
+  values,
+}: {
+  values: HoldingFormValues;
+}): ReactNode {
+  const { control } = useFormContext<HoldingFormValues>();
+  const setField = useSetHoldingField();
+  const today = useToday();
+  const taxTreatment = getTaxTreatment(values);
+  if (taxTreatment === 'taxable') {
+    return null;
+  }
+  const { paidPence, grossPence, paymentSource } = previewAmounts(
+    {
+      amount: values.paidInThisTaxYear,
+      paymentSource: values.paymentSource ?? getDefaultPaymentSource(values),
+    },
+    values,
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="paidInThisTaxYear"
+        label="Paid in since 6 April"
+        placeholder="Optional"
+        hint="Counts toward this year’s allowance, and isn’t added to the value."
+        isMoney
+      />
+      {taxTreatment === 'pension' && Boolean(paidPence) && (
+        <PaymentSourceField
+          taxTreatment={taxTreatment}
+          paidPence={paidPence}
+          value={paymentSource}
+          onChange={source => setField('paymentSource', source)}
+        />
+      )}
+      <AllowanceWarning
+        holding={{ ...values, id: 'new-holding' }}
+        amountPence={grossPence}
+        date={today}
+        paymentSource={paymentSource}
+      />
+    </>
+  );
+}

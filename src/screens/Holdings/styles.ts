@@ -1,0 +1,49 @@
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { radii, SCREEN_MARGIN, spacing } from '../../styles/tokens';
+
+const ADD_BUTTON_SIZE = 56;
+
+export const themedStyles = createThemedStyles(({ colors, shadows }) => ({
+  listContent: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.xl,
+  },
+  listHeader: { gap: spacing.sm },
+  firstSectionHeading: { gap: spacing.xs, paddingTop: spacing.xs },
+  sectionHeading: { paddingTop: spacing.lg },
+  groupHeading: { paddingTop: spacing.md },
+  headingAboveCard: { paddingBottom: spacing.md },
+  addButton: {
+    position: 'absolute',
+    right: spacing.xl,
+    bottom: spacing.xl,
+    borderRadius: radii.round,
+    boxShadow: shadows.floating,
+  },
+  addButtonFace: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    overflow: 'hidden',
+  },
+  illustration: { width: 250, marginBottom: spacing.lg },
+  illustrationCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  illustrationLines: { flex: 1, gap: spacing.sm },
+  illustrationLine: {
+    width: 48,
+    height: 9,
+    borderRadius: radii.round,
+    backgroundColor: colors.fill,
+  },
+  longLine: { width: 92 },
+}));

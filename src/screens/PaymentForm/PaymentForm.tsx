@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+
+import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
+import { FormTextField } from '../../components/Field/FormTextField';
+import { EntryDetailFields } from '../../components/LedgerForm/EntryDetailFields';
+import { LedgerFormSheet } from '../../components/LedgerForm/LedgerFormSheet';
+import { PaymentQuantityField } from '../../components/LedgerForm/PaymentQuantityField';
+import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
+import { SwitchRow } from '../../components/ListRow/SwitchRow';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { getEntryActionLabels } from '../../config/entries';
+import { paymentFormSchema, previewAmounts } from '../../domain/entryForms';
+import { getTaxTreatment, isLiability } from '../../domain/holding';
+import type { PaymentInput } from '../../domain/ledger/ledgerInputs';
+import { getDefaultPaymentSource } from '../../domain/ledger/payments';
+import type { ValuedHolding } from '../../domain/valuedHolding';
+import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
+import { useRunOperation } from '../../hooks/useOperation';
+import { useToday } from '../../hooks/useToday';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { recordPayment } from '../../operations/entryOperations';
+import { PaymentPreview } from './PaymentPreview';
+
+const ASSET_SEGMENTS = [
+  { value: 'contribution', label: 'Pay in' },
+  { value: 'withdrawal', label: 'Take out' },
+] as const;
+const LIABILITY_SEGMENTS = [
+  { value: 'contribution', label: 'Repayment' },
+  { value: 'withdrawal', label: 'Borrowed more' },
+] as const;
+const SET_OPTIONS = { shouldDirty: true };
+
+export function PaymentForm({
+  holding,
+}: {
+  holding: ValuedHolding;
+}): ReactNode {
+  const runOperation = useRunOperation();
+  const showUndoToast = useUndoToast();
+  const { form, submitForm } = useLedgerForm({
+    schema: paymentFormSchema,
+    defaultValues: {
+      type: 'contribution',
+      amount: '',
+      quantity: '',
+      paymentSource: getDefaultPaymentSource(holding),
+      isAlreadyInBalance: false,
+      date: useToday(),
+      note: '',
+    },
+    getErrorField: error =>
+      findErrorField(
+        error,
+        holding.ticker === null
+          ? ['amount', 'date', 'note']
+          : ['amount', 'quantity', 'date', 'note'],
+      ),
+  });
+  const values = form.watch();
+  const isContribution = values.type === 'contribution';
+  const { paidPence, grossPence, paymentSource } = previewAmounts(
+    values,
+    holding,
+  );
+
+  async function savePayment(
+    fields: Omit<PaymentInput, 'holdingId'>,
+  ): Promise<void> {
+    const input = { ...fields, holdingId: holding.id };
+    showUndoToast('Payment saved', await runOperation(recordPayment, input));
+  }
+
+  return (
+    <LedgerFormSheet
+      title={getEntryActionLabels(holding.category).payment}
+      form={form}
+      submitLabel="Save"
+      onSubmit={() => submitForm(savePayment)}>
+      <PaymentPreview holding={holding} values={values} />
+      <SegmentedControl
+        accessibilityLabel="Type of payment"
+        segments={
+          isLiability(holding.category) ? LIABILITY_SEGMENTS : ASSET_SEGMENTS
+        }
+        value={values.type}
+        onChange={type => {
+          form.setValue('type', type);
+          form.clearErrors();
+        }}
+      />
+      <FormTextField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        autoFocus
+        isLarge
+        isMoney
+      />
+      {isContribution && (
+        <>
+          <AllowanceWarning
+            holding={holding}
+            amountPence={grossPence}
+            date={values.date}
+            paymentSource={paymentSource}
+          />
+          <PaymentSourceField
+            taxTreatment={getTaxTreatment(holding)}
+            paidPence={paidPence}
+            value={values.paymentSource}
+            onChange={source =>
+              form.setValue('paymentSource', source, SET_OPTIONS)
+            }
+          />
+        </>
+      )}
+      <PaymentQuantityField
+        name="quantity"
+        holding={holding}
+        isSale={!isContribution}
+        amountPence={isContribution ? grossPence : paidPence}
+        date={values.date}
+      />
+      {holding.ticker === null && (
+        <SwitchRow
+          isFlush
+          title="Already in the balance"
+          subtitle="Records the payment and leaves the total as it is."
+          isOn={values.isAlreadyInBalance}
+          onChange={isOn =>
+            form.setValue('isAlreadyInBalance', isOn, SET_OPTIONS)
+          }
+        />
+      )}
+      <EntryDetailFields />
+    </LedgerFormSheet>
+  );
+}
