@@ -20,6 +20,7 @@ const REFUSALS = {
   ],
   invalidWrapper: ['wrapper', 'This kind of holding can’t have a wrapper'],
   tickerRequired: ['ticker', 'Enter a ticker'],
+  unknownTicker: ['ticker', 'We can’t find that ticker'],
   tickerNotAllowed: ['ticker', 'This kind of holding can’t have a ticker'],
   tickerOfClosedHolding: ['ticker', 'Reopen this holding to change its ticker'],
   invalidQuantity: ['quantity', 'Enter a quantity above 0'],
