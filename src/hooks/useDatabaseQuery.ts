@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  type QueryClient,
   type QueryKey,
   useQuery,
   type UseQueryResult,
@@ -10,6 +11,17 @@ import { useDatabase } from './useDatabase';
 
 /** The prefix of every database query's key. Each write invalidates it. */
 export const DATABASE_QUERY_KEY = ['database'] as const;
+
+/**
+ * Refetches the mounted queries and discards the others, so that no screen
+ * opens, and no form starts, with data from before a write.
+ */
+export function refreshDatabaseQueries(
+  queryClient: QueryClient,
+): Promise<void> {
+  queryClient.removeQueries({ queryKey: DATABASE_QUERY_KEY, type: 'inactive' });
+  return queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+}
 
 /**
  * `key` must include every value that `read` depends on. While a new `key`

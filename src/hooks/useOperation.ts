@@ -7,7 +7,7 @@ import { useCallback } from 'react';
 
 import type { Operation } from '../operations/operation';
 import { useDatabase } from './useDatabase';
-import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
+import { refreshDatabaseQueries } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
 export type RunOperation = <Input, Result>(
@@ -27,7 +27,7 @@ export function useRunOperation(): RunOperation {
   return useCallback(
     async (operation, input) => {
       const result = await operation({ database, clock, generateId }, input);
-      await queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+      await refreshDatabaseQueries(queryClient);
       return result;
     },
     [database, clock, generateId, queryClient],

@@ -1,7 +1,9 @@
+import { useAutomaticPriceRefresh } from '../hooks/useAutomaticPriceRefresh';
 import { useDailySnapshot } from '../hooks/useDailySnapshot';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useSharedFileCleanup } from '../hooks/useSharedFileCleanup';
+import { useWidgetSummarySync } from '../hooks/useWidgetSummarySync';
 
 /** Background work that needs the database. A component, so that it re-renders alone. */
 export function AppEffects(): null {
@@ -9,5 +11,7 @@ export function AppEffects(): null {
   useSharedFileCleanup();
   useEntitlementSync();
   useReminderSync();
+  useWidgetSummarySync();
+  useAutomaticPriceRefresh();
   return null;
 }

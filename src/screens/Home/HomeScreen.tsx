@@ -1,26 +1,34 @@
 import type { ReactNode } from 'react';
 
+import { PriceNotices } from '../../components/PriceNotices/PriceNotices';
+import { PriceRefreshControl } from '../../components/PriceRefreshControl/PriceRefreshControl';
 import { QueryView } from '../../components/QueryView/QueryView';
 import { ScrollScreen } from '../../components/Screen/ScrollScreen';
 import { useHoldings, useNetWorthSummary } from '../../hooks/useHoldings';
 import { BalanceCards } from './BalanceCards';
 import { ChangeBreakdownCard } from './ChangeBreakdownCard';
 import { FirstHoldingCard } from './FirstHoldingCard';
+import { GoalCards } from './GoalCards';
 import { NetWorthHeader } from './NetWorthHeader';
 
 export function HomeScreen(): ReactNode {
   const summaryQuery = useNetWorthSummary();
-  const hasHoldings = useHoldings().data?.length !== 0;
+  const holdings = useHoldings().data ?? [];
+  const hasHoldings = holdings.length > 0;
 
   return (
     <QueryView query={summaryQuery}>
       {summary => (
-        <ScrollScreen fullBleedHeader={<NetWorthHeader summary={summary} />}>
+        <ScrollScreen
+          fullBleedHeader={<NetWorthHeader summary={summary} />}
+          refreshControl={<PriceRefreshControl />}>
           {hasHoldings ? (
             <BalanceCards summary={summary} />
           ) : (
             <FirstHoldingCard />
           )}
+          <PriceNotices holdings={holdings} />
+          <GoalCards />
           {hasHoldings && <ChangeBreakdownCard />}
         </ScrollScreen>
       )}
