@@ -66,8 +66,7 @@ function Ticks({
   );
 }
 
-/** Memoised, so that only the UI thread redraws it while the dial turns. */
-export const DialFace = memo(function DialFace({
+function DialFaceContent({
   size,
   position,
 }: DialFaceProps): ReactNode {
@@ -116,4 +115,7 @@ export const DialFace = memo(function DialFace({
       <Animated.View style={[styles.knob, knobStyle]} />
     </>
   );
-});
+}
+
+/** Memoised, so that only the UI thread redraws it while the dial turns. */
+export const DialFace = memo(DialFaceContent);

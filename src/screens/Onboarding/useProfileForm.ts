@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Settings } from '../../domain/settings/settings';
 import {
   createBirthDateSchema,
   growthRateSchema,
 } from '../../domain/inputSchemas';
+import type { Settings } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 

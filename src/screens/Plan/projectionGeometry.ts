@@ -1,5 +1,5 @@
-import { calculateFutureValuePence } from '../../domain/goalProjection';
 import type { GoalPlan } from '../../domain/goalPlan';
+import { calculateFutureValuePence } from '../../domain/goalProjection';
 
 const SEGMENT_COUNT = 32;
 /** Leaves room for the end marker at the top, the bottom and the right. */
