@@ -6,9 +6,9 @@
  */
 import { z } from 'zod';
 
+import { formatGoalHeadline, formatNeededPounds } from '../utils/formatGoal';
 import { type Formatter, MASK } from './formatter';
 import type { GoalPlan } from './goalPlan';
-import { roundUpToPound } from './money';
 
 const WIDGET_SUMMARY_VERSION = 1;
 
@@ -51,25 +51,12 @@ function createFigure(text: string, label = text): Figure {
   return { text, accessibilityLabel: label.replace(MASK, 'hidden amount') };
 }
 
-function describeMonthlyAmount(plan: GoalPlan, formatter: Formatter): string {
-  switch (plan.status) {
-    case 'saving':
-      return `${formatter.formatPounds(roundUpToPound(plan.requiredMonthlyPence))} a month`;
-    case 'alreadyOnTrack':
-      return 'Already on track';
-    case 'reached':
-      return 'Reached';
-    case 'missed':
-      return 'Needs a new date';
-  }
-}
-
 export function buildWidgetContent(inputs: WidgetInputs): WidgetContent {
   const { netWorthPence, plan, isPro, formatter } = inputs;
   const { goal, progressPct, remainingPence } = plan;
   const netWorth = formatter.formatPounds(netWorthPence);
-  // Rounded up, so that a few pence to go do not read as £0.
-  const remaining = formatter.formatPounds(roundUpToPound(remainingPence));
+  const remaining = formatNeededPounds(remainingPence, formatter);
+  const { text, suffix } = formatGoalHeadline(plan, formatter);
 
   return {
     isPrivate: formatter.isMasked,
@@ -79,9 +66,9 @@ export function buildWidgetContent(inputs: WidgetInputs): WidgetContent {
     netWorth: createFigure(netWorth, `Net worth, ${netWorth}`),
     progress: createFigure(
       `${progressPct}%`,
-      `${goal.name}, ${progressPct}% of target`,
+      `${goal.name}, ${progressPct}% there`,
     ),
-    monthly: createFigure(describeMonthlyAmount(plan, formatter)),
+    monthly: createFigure(suffix ? `${text} ${suffix}` : text),
     remaining:
       remainingPence > 0 ? createFigure(remaining, `${remaining} to go`) : null,
   };

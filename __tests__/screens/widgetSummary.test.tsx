@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { WIDGET_SUMMARY_KEY } from '../../src/config/sharedStorage';
+import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { renderApp } from '../support/renderApp';
+
+/** £10,000 towards £100,000 in 120 months, which needs £542.30 a month. */
+const seed = async context => seedHolding(context, await seedGoal(context));
+
+const getSummary = app => JSON.parse(app.widgetPublisher.summaryJson);
+
+const waitForSummary = (app, expectedFields) =>
+  waitFor(() => expect(getSummary(app)).toMatchObject(expectedFields));
+
+const hideAmounts = async () =>
+  fireEvent.press(await screen.findByRole('button', { name: 'Hide amounts' }));
+
+test('the app publishes its figures at launch', async () => {
+  const app = await renderApp({ seed });
+
+  await waitForSummary(app, {
+    goalName: 'Retirement',
+    progressPct: 10,
+    netWorth: { text: '£10,000' },
+    monthly: { text: '£543 a month' },
+    remaining: { text: '£90,000' },
+  });
+});
+
+test('key-value storage holds the published summary', async () => {
+  const app = await renderApp({ seed });
+  await waitForSummary(app, { version: 1 });
+
+  expect(await app.keyValueStorage.getItem(WIDGET_SUMMARY_KEY)).toBe(
+    app.widgetPublisher.summaryJson,
+  );
+});
+
+test('turning on privacy mode removes every amount from the summary', async () => {
+  const app = await renderApp({ seed });
+
+  await hideAmounts();
+
+  await waitForSummary(app, { isPrivate: true, netWorth: { text: '••••' } });
+  expect(app.widgetPublisher.summaryJson).not.toMatch(/£|10,?000|543|90,?000/);
+});
+
+test('a launch in privacy mode never publishes an amount', async () => {
+  const app = await renderApp({ seed, settings: { privacyMode: true } });
+
+  await waitForSummary(app, { isPrivate: true });
+  expect(app.widgetPublisher.history.join()).not.toContain('£');
+});
+
+test('a purchase unlocks the medium widget', async () => {
+  const app = await renderApp({ seed, isPro: false });
+  await waitForSummary(app, { isPro: false });
+
+  await act(async () => app.billing.approvePurchase());
+
+  await waitForSummary(app, { isPro: true });
+});
+
+test('a refund locks the medium widget', async () => {
+  const app = await renderApp({ seed, isPro: true });
+  await waitForSummary(app, { isPro: true });
+
+  await act(async () => app.billing.refund());
+
+  await waitForSummary(app, { isPro: false });
+});
+
+test('a launch with no goal clears an earlier summary', async () => {
+  const app = await renderApp({
+    beforeLaunch: services => services.widgetPublisher.publish('{}'),
+  });
+
+  await waitFor(() => expect(app.widgetPublisher.summaryJson).toBeNull());
+});
+
+describe('when publishing fails', () => {
+  const ERROR_MESSAGE = 'Your widgets couldn’t be updated.';
+
+  async function failToPublishPrivacyMode() {
+    const app = await renderApp({ seed });
+    await waitForSummary(app, { isPrivate: false });
+    app.widgetPublisher.isFailing = true;
+    await hideAmounts();
+    return app;
+  }
+
+  test('the app shows an error', async () => {
+    await failToPublishPrivacyMode();
+
+    expect(await screen.findByText(ERROR_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('the next foreground publishes again', async () => {
+    const app = await failToPublishPrivacyMode();
+    await screen.findByText(ERROR_MESSAGE);
+    app.widgetPublisher.isFailing = false;
+
+    await app.runInBackground(1_000);
+
+    await waitForSummary(app, { isPrivate: true });
+  });
+});
