@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 
-import type { QueryState } from '../components/QueryView/QueryView';
 import { buildGoalPlans, type GoalPlan } from '../domain/goalPlan';
-import { useGoals, useSelectedGoal } from './useGoals';
+import { type DerivedQuery, useGoals, useSelectedGoal } from './useGoals';
 import { useHoldings } from './useHoldings';
 import { useIsPro } from './useIsPro';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
 /** One plan for each goal, oldest first. */
-export function useGoalPlans(): QueryState<GoalPlan[]> {
+export function useGoalPlans(): DerivedQuery<GoalPlan[]> {
   const { data: goals, isError: hasGoalsError } = useGoals();
   const { data: holdings, isError: hasHoldingsError } = useHoldings();
   const { growthRatePct: defaultGrowthRatePct } = useSettings();
@@ -26,7 +25,7 @@ export function useGoalPlans(): QueryState<GoalPlan[]> {
   return { data, isError: hasGoalsError || hasHoldingsError };
 }
 
-export function useSelectedGoalPlan(): QueryState<GoalPlan> {
+export function useSelectedGoalPlan(): DerivedQuery<GoalPlan> {
   const { data: plans, isError } = useGoalPlans();
   const { data: selectedGoal } = useSelectedGoal();
   return {

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { QueryState } from '../components/QueryView/QueryView';
 import { listGoals } from '../db/goalRepository';
 import type { Goal } from '../domain/goal';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useSettings } from './useSettings';
+
+export type DerivedQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError'>;
 
 /** Oldest first. */
 export function useGoals(): UseQueryResult<Goal[]> {
@@ -12,7 +13,7 @@ export function useGoals(): UseQueryResult<Goal[]> {
 }
 
 /** Falls back to the oldest goal when the selected one no longer exists. */
-export function useSelectedGoal(): QueryState<Goal> {
+export function useSelectedGoal(): DerivedQuery<Goal> {
   const { data: goals, isError } = useGoals();
   const { selectedGoalId } = useSettings();
   return {

@@ -1,6 +1,6 @@
-export const OnboardingScreen = (): null => null;
+export { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 export { AllowancesScreen } from '../screens/Allowances/AllowancesScreen';
 export { HoldingsScreen } from '../screens/Holdings/HoldingsScreen';
 export { HomeScreen } from '../screens/Home/HomeScreen';
-export const PlanScreen = (): null => null;
+export { PlanScreen } from '../screens/Plan/PlanScreen';
 export const SettingsScreen = (): null => null;
