@@ -22,7 +22,7 @@ import { formatMonthAndYear } from '../../utils/formatDate';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { DialFace } from './DialFace';
-import { themedStyles } from './styles';
+import { MAX_DIAL_SIZE, themedStyles } from './styles';
 import { useDialGesture } from './useDialGesture';
 
 /** The readout must fit inside the ring. Its value is also spoken. */
@@ -99,7 +99,11 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
           onLayout={onLayout}
           style={styles.dial}>
           {size > 0 && <DialFace size={size} position={position} />}
-          <View style={styles.readout}>
+          <View
+            style={[
+              styles.readout,
+              { transform: [{ scale: size / MAX_DIAL_SIZE }] },
+            ]}>
             <Text
               weight="medium"
               maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}>

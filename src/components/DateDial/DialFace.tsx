@@ -27,8 +27,16 @@ import {
 import { themedStyles } from './styles';
 
 const COMPLETED_TURN_OPACITY = 0.3;
-const YEAR_TICKS = { count: MONTHS_PER_TURN / 12, length: 12, width: 2 };
-const QUARTER_TICKS = { count: MONTHS_PER_TURN / 3, length: 6, width: 1 };
+const YEAR_TICKS = {
+  count: MONTHS_PER_TURN / 12,
+  relativeLength: 0.045,
+  width: 2,
+};
+const QUARTER_TICKS = {
+  count: MONTHS_PER_TURN / 3,
+  relativeLength: 0.022,
+  width: 1,
+};
 
 interface DialFaceProps {
   size: number;
@@ -51,7 +59,7 @@ function Ticks({
   activeColor,
   inactiveColor,
 }: TicksProps): ReactNode {
-  const path = buildTickPath(size, ticks.count, ticks.length);
+  const path = buildTickPath(size, ticks.count, ticks.relativeLength * size);
   const activeFraction = useDerivedValue(() =>
     Math.min(
       1,
@@ -66,10 +74,7 @@ function Ticks({
   );
 }
 
-function DialFaceContent({
-  size,
-  position,
-}: DialFaceProps): ReactNode {
+function DialFaceContent({ size, position }: DialFaceProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { colors } = useTheme();
   const trackPath = buildTrackPath(size);

@@ -2,9 +2,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { sizes } from '../../styles/tokens';
 import { KNOB_SIZE } from './dialGeometry';
 
-const MAX_DIAL_SIZE = 270;
-
-const ABSOLUTE_FILL = { position: 'absolute', inset: 0 } as const;
+export const MAX_DIAL_SIZE = 270;
 
 export const themedStyles = createThemedStyles(({ colors }) => ({
   row: {
@@ -21,7 +19,7 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  canvas: { ...ABSOLUTE_FILL, pointerEvents: 'none' },
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   knob: {
     position: 'absolute',
     top: -KNOB_SIZE / 2,
@@ -34,5 +32,5 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.textPrimary,
     pointerEvents: 'none',
   },
-  readout: { maxWidth: '56%', alignItems: 'center', pointerEvents: 'none' },
+  readout: { width: 150, alignItems: 'center', pointerEvents: 'none' },
 }));

@@ -37,7 +37,7 @@ export function GoalEstimate({
 
   function describePlan(): ReactNode {
     if (data === undefined) {
-      return 'Enter a target to see the monthly amount';
+      return 'Add a target to see what it takes';
     }
     const goal = {
       ...data.details,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { GOAL_TYPE_BADGES } from '../../config/goalTypes';
 import { GOAL_TYPE_LABELS, GOAL_TYPES, type GoalType } from '../../domain/goal';
@@ -9,6 +9,9 @@ import { IconBadge } from '../IconBadge/IconBadge';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { themedStyles } from './styles';
+
+/** Below this window width, a full-size badge leaves a label too little room. */
+const NARROW_WIDTH = 360;
 
 interface GoalTypeGridProps {
   selectedType: GoalType;
@@ -21,6 +24,7 @@ export function GoalTypeGrid({
 }: GoalTypeGridProps): ReactNode {
   const styles = useStyles(themedStyles);
   const isLargeText = useIsLargeText();
+  const badgeSize = useWindowDimensions().width < NARROW_WIDTH ? 26 : 38;
 
   return (
     <View role="radiogroup" aria-label="Goal type" style={styles.typeGrid}>
@@ -37,7 +41,7 @@ export function GoalTypeGrid({
             isLargeText && styles.fullWidthTile,
             type === selectedType && styles.selectedTile,
           ]}>
-          <IconBadge {...GOAL_TYPE_BADGES[type]} size={38} />
+          <IconBadge {...GOAL_TYPE_BADGES[type]} size={badgeSize} />
           <Text
             weight={type === selectedType ? 'semiBold' : 'medium'}
             style={styles.typeLabel}>

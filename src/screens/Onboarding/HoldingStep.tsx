@@ -23,7 +23,7 @@ export function HoldingStep({ onFinish }: HoldingStepProps): ReactNode {
   return (
     <StepLayout
       title="Add your first holding"
-      message="Start with anything you own or owe. The rest can wait."
+      message="Start with anything. The rest can wait."
       footer={
         <>
           <Button

@@ -23,8 +23,9 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
   introduction: { gap: spacing.sm },
   restoreButton: {
     minHeight: sizes.touchTarget,
-    marginTop: 'auto',
+    marginTop: -spacing.md,
     marginBottom: -spacing.lg,
+    paddingVertical: 0,
   },
   presets: {
     flexDirection: 'row',

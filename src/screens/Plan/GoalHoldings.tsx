@@ -32,7 +32,7 @@ function HoldingGroup({ title, holdings }: HoldingGroupProps): ReactNode {
   }
   return (
     <>
-      <Heading title={title} level="group" />
+      <Heading title={title} />
       <ListCard>
         {holdings.map(
           ({ id, name, category, valuePence, countsTowardGoal }) => (
@@ -60,15 +60,10 @@ export function GoalHoldings({ plan }: { plan: GoalPlan }): ReactNode {
   const navigation = useNavigation();
   const { countedHoldings, uncountedHoldings } = plan;
 
-  return (
-    <>
-      <Heading title="What counts" />
-      <HoldingGroup
-        title="Counted towards this goal"
-        holdings={countedHoldings}
-      />
-      <HoldingGroup title="Not counted" holdings={uncountedHoldings} />
-      {countedHoldings.length + uncountedHoldings.length === 0 && (
+  if (countedHoldings.length + uncountedHoldings.length === 0) {
+    return (
+      <>
+        <Heading title="What counts" />
         <Card style={styles.messageCard}>
           <Text color="textSecondary">
             Nothing counts towards this goal yet. Add what you’ve already saved
@@ -83,7 +78,13 @@ export function GoalHoldings({ plan }: { plan: GoalPlan }): ReactNode {
             />
           )}
         </Card>
-      )}
+      </>
+    );
+  }
+  return (
+    <>
+      <HoldingGroup title="What counts" holdings={countedHoldings} />
+      <HoldingGroup title="Not counted" holdings={uncountedHoldings} />
     </>
   );
 }

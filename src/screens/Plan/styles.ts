@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     marginTop: spacing.sm,
   },
-  summaryText: { flex: 1, gap: 2 },
+  summaryText: { flex: 1, gap: spacing.xs },
   savingsCard: { paddingTop: spacing.sm },
   amountRow: {
     flexDirection: 'row',
@@ -39,7 +39,11 @@ export const styles = StyleSheet.create({
   chart: { marginTop: spacing.sm },
   canvas: { height: CHART_HEIGHT },
   targetLabel: { zIndex: 1 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
   outcome: { gap: 6, marginTop: spacing.md },
   outcomeColumns: { flexDirection: 'row', gap: spacing.sm },
   projectedColumn: { flex: 4 },
