@@ -27,16 +27,17 @@ export function refreshDatabaseQueries(
  * `key` must include every value that `read` depends on. While a new `key`
  * loads, the result keeps the previous data and sets `isPlaceholderData`.
  */
-export function useDatabaseQuery<Data>(
+export function useDatabaseQuery<Data, Selected = Data>(
   key: QueryKey,
   read: (database: Database) => Promise<Data>,
-  options: { isEnabled?: boolean } = {},
-): UseQueryResult<Data> {
+  options: { isEnabled?: boolean; select?: (data: Data) => Selected } = {},
+): UseQueryResult<Selected> {
   const database = useDatabase();
   return useQuery({
     queryKey: [...DATABASE_QUERY_KEY, ...key],
     queryFn: () => read(database),
     enabled: options.isEnabled,
+    select: options.select,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });

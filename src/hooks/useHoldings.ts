@@ -6,18 +6,19 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useToday } from './useToday';
 
 function usePortfolioQuery<Data>(
-  key: readonly string[],
   select: (portfolio: Portfolio) => Data,
 ): UseQueryResult<Data> {
   const today = useToday();
-  return useDatabaseQuery([...key, today], async database =>
-    select(await database.read(executor => readPortfolio(executor, today))),
+  return useDatabaseQuery(
+    ['portfolio', today],
+    database => database.read(executor => readPortfolio(executor, today)),
+    { select },
   );
 }
 
 /** Oldest first, closed holdings included. */
 export function useHoldings(): UseQueryResult<ValuedHolding[]> {
-  return usePortfolioQuery(['holdings'], portfolio => portfolio.holdings);
+  return usePortfolioQuery(portfolio => portfolio.holdings);
 }
 
 /** The data is null once the holding is deleted. */
@@ -25,11 +26,10 @@ export function useHolding(
   holdingId: string,
 ): UseQueryResult<ValuedHolding | null> {
   return usePortfolioQuery(
-    ['holding', holdingId],
     ({ holdings }) => holdings.find(({ id }) => id === holdingId) ?? null,
   );
 }
 
 export function useNetWorthSummary(): UseQueryResult<NetWorthSummary> {
-  return usePortfolioQuery(['netWorthSummary'], portfolio => portfolio.summary);
+  return usePortfolioQuery(portfolio => portfolio.summary);
 }
