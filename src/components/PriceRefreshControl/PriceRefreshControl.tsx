@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useManualPriceRefresh } from '../../hooks/usePriceRefresh';
+import { useManualPriceRefresh } from '../../hooks/useManualPriceRefresh';
 import { useTheme } from '../../hooks/useTheme';
 
 /** On Android a scroll view passes itself and its style to this as props. */
