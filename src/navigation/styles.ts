@@ -13,6 +13,7 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
   },
   tabBar: {
     paddingTop: 2,
+    paddingHorizontal: 8,
     backgroundColor: colors.surface,
     borderTopColor: colors.separator,
     elevation: 0,

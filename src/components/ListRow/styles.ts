@@ -15,11 +15,13 @@ export const styles = StyleSheet.create({
   columns: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
   stackedColumns: { flex: 1, gap: 2 },
-  textColumn: { flex: 1 },
+  // A value that leaves less than the basis for the text wraps below it.
+  textColumn: { flexBasis: 100, flexGrow: 1, flexShrink: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -80,7 +80,7 @@ export function BreakdownLines({
           leading={
             <IconBadge
               icon={breakdown.growthPence < 0 ? 'trending-down' : 'trending-up'}
-              tone="green"
+              tone={breakdown.growthPence < 0 ? 'red' : 'green'}
             />
           }
           title="Market growth"

@@ -47,7 +47,10 @@ export function WaterfallChart({
   const columns = [
     { label: 'Start', color: theme.colors.neutral },
     { label: 'Paid in', color: getToneColors('violet', theme).tint },
-    { label: 'Growth', color: getToneColors('green', theme).tint },
+    {
+      label: 'Growth',
+      color: getToneColors(lines.growthPence < 0 ? 'red' : 'green', theme).tint,
+    },
     { label: 'Added', color: getToneColors('cyan', theme).tint },
     { label: 'Removed', color: getToneColors('red', theme).tint },
     { label: endLabel, color: theme.colors.textPrimary },

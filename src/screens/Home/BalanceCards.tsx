@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
 import { Figure } from '../../components/Figure/Figure';
@@ -13,6 +13,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import type { Tone } from '../../styles/tones';
 import { themedStyles } from './styles';
+
+/** Below this window width the badges leave too little room for the totals. */
+const MIN_WIDTH_FOR_BADGES = 360;
 
 interface BalanceCardProps {
   label: string;
@@ -30,6 +33,7 @@ function BalanceCard({
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const isStacked = useIsLargeText();
+  const hasBadge = useWindowDimensions().width >= MIN_WIDTH_FOR_BADGES;
   const total = useFormatter().formatPounds(totalPence);
 
   return (
@@ -37,7 +41,7 @@ function BalanceCard({
       accessibilityLabel={`${label} ${total}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Holdings' })}
       style={[styles.balanceCard, !isStacked && styles.flexible]}>
-      <IconBadge icon={icon} tone={tone} size={34} />
+      {hasBadge && <IconBadge icon={icon} tone={tone} size={34} />}
       <View style={styles.flexible}>
         <Text variant="caption" color="textSecondary">
           {label}
