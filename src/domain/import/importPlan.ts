@@ -3,20 +3,23 @@ import type { GoalType } from '../goal';
 import type { HistoryPoint } from '../history';
 import { type Category, toNetWorthPence } from '../holding';
 import { isGoalInclusionAmbiguous } from '../holdingRules';
+import { countOnOrBefore } from '../ledger/ledger';
 import type { UnreadableCell } from './cell';
 import type {
   ImportTarget,
   SeriesAssignment,
   StoredRecords,
 } from './importTarget';
+import { CLOSED_MARKER } from './labels';
 import { mergeReadings } from './mergeReadings';
+import type { ImportedSeries } from './parseImportFile';
 import { isClosedMarker, type Reading, toBalances } from './readings';
 import { suggestWrapper } from './suggestCategory';
 
 /** What importing one series would do. */
 export interface SeriesPlan extends SeriesAssignment {
   valuations: Reading[];
-  /** Set when the file marks a new holding as closed. */
+  /** Set when the file or the user marks a new holding as closed. */
   closingDate: CalendarDate | null;
   /** The cells that are unreadable or that conflict with stored entries. */
   leftOutCells: UnreadableCell[];
@@ -36,6 +39,30 @@ export function getTargetCategory(target: ImportTarget): Category | null {
     return null;
   }
   return target.type === 'new' ? target.category : target.holding.category;
+}
+
+/** Treats the user's closing date like a "closed" cell on that date. */
+function appendClosure(readings: Reading[], target: ImportTarget): Reading[] {
+  const [last] = readings.slice(-1);
+  if (!last || target.type !== 'new' || !target.closingDate) {
+    return readings;
+  }
+  const cell = { ...last.cell, text: CLOSED_MARKER };
+  return readings.concat({ date: target.closingDate, valuePence: 0, cell });
+}
+
+/** Returns the file's first date after `series` ends, if it ends early. */
+export function findDateAfterSeries(
+  series: ImportedSeries,
+  seriesList: ImportedSeries[],
+): CalendarDate | undefined {
+  const lastDate = series.readings[series.readings.length - 1]?.date ?? '';
+  return seriesList
+    .flatMap(
+      ({ readings }) =>
+        readings[countOnOrBefore(readings, lastDate)]?.date ?? [],
+    )
+    .sort()[0];
 }
 
 /** Splits off the "closed" cells that end `valuations`. */
@@ -73,7 +100,7 @@ export function planSeries(
       ? records.entriesByHoldingId.get(target.holding.id)
       : [];
   const { valuations, rejectedCells, valueSteps } = mergeReadings(
-    readings,
+    appendClosure(readings, target),
     entries ?? [],
     records.snapshotsByDate,
   );

@@ -25,6 +25,8 @@ export type ImportTarget =
       category: Category;
       /** Null until the user answers. Ignored where a default is safe. */
       countsTowardGoal: boolean | null;
+      /** Set when the user says that the holding no longer exists. */
+      closingDate?: CalendarDate;
     };
 
 export interface SeriesAssignment {

@@ -7,7 +7,7 @@ import type { Entry } from '../entry';
 import type { HistoryPoint } from '../history';
 import { isPayment, isPricedEntry, isValueStatement } from '../ledger/ledger';
 import type { CellError, UnreadableCell } from './cell';
-import { markUnreadable, type Reading } from './readings';
+import { isClosedMarker, markUnreadable, type Reading } from './readings';
 
 export interface MergeResult {
   valuations: Reading[];
@@ -75,7 +75,7 @@ function findConflict(cursor: Cursor, reading: Reading): CellError | null {
  */
 function isRedundant(
   cursor: Cursor,
-  { date, valuePence }: Reading,
+  { date, valuePence, cell }: Reading,
   isLastReading: boolean,
   hasSnapshot: boolean,
 ): boolean {
@@ -86,8 +86,8 @@ function isRedundant(
   return (
     cursor.isClosed ||
     cursor.valuedOn === date ||
-    (isValuedThisMonth && !isLastReading) ||
-    (hasSnapshot && valuePence === cursor.storedPence)
+    (isValuedThisMonth && !isLastReading && !isClosedMarker(cell)) ||
+    (hasSnapshot && cursor.entryIndex > 0 && valuePence === cursor.storedPence)
   );
 }
 

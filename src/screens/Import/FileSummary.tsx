@@ -48,7 +48,7 @@ export function FileSummary({
       {file.isDateOrderAmbiguous && (
         <View style={styles.dateOrder}>
           <Text variant="caption" weight="medium">
-            These dates can be read two ways. In this file, 03/04 means
+            In this file, what does 03/04 mean?
           </Text>
           <SegmentedControl
             accessibilityLabel="Date order"

@@ -43,6 +43,7 @@ export function SeriesRow({
   const today = useToday();
   const { series, target, valuations } = plan;
   const category = isPricedTarget(target) ? null : getTargetCategory(target);
+  const newTag = plan.closingDate ? 'Closed' : 'New';
   const [latest] = valuations.slice(-1);
 
   return (
@@ -57,7 +58,7 @@ export function SeriesRow({
         }
         title={series.name}
         titleColor={category ? undefined : 'textSecondary'}
-        tag={target.type === 'new' ? 'New' : undefined}
+        tag={target.type === 'new' ? newTag : undefined}
         subtitle={describePlan(plan)}
         value={
           latest && category

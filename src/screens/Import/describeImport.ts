@@ -7,7 +7,7 @@ import type { ReadingList } from '../../domain/import/readings';
 import { formatCount } from '../../utils/formatCount';
 import { formatLongDate } from '../../utils/formatDate';
 
-/** `8 balances from 31 October 2026 to 31 December 2026` */
+/** Two lines: `8 balances` and `31 October 2026 to 31 December 2026`. */
 export function describeReadings(lists: ReadingList[]): string {
   const count = lists.reduce((sum, { readings }) => sum + readings.length, 0);
   const dates = lists
@@ -18,14 +18,14 @@ export function describeReadings(lists: ReadingList[]): string {
   const [lastDate = ''] = dates.slice(-1);
   const period =
     firstDate === lastDate
-      ? `on ${formatLongDate(firstDate)}`
-      : `from ${formatLongDate(firstDate)} to ${formatLongDate(lastDate)}`;
-  return `${formatCount(count, 'balance')} ${period}`;
+      ? formatLongDate(firstDate)
+      : `${formatLongDate(firstDate)} to ${formatLongDate(lastDate)}`;
+  return `${formatCount(count, 'balance')}\n${period}`;
 }
 
 /** Says where a series goes, or why it is not imported. */
 export function describePlan(plan: SeriesPlan): string {
-  const { series, target, valuations, closingDate } = plan;
+  const { series, target, valuations } = plan;
   if (target.type === 'skip') {
     return series.isSummary ? 'Skipped: not a holding' : 'Skipped';
   }
@@ -41,5 +41,5 @@ export function describePlan(plan: SeriesPlan): string {
     return `${name === series.name ? 'Matched' : `Into ${name}`} · ${countText}`;
   }
   const { label } = CATEGORY_APPEARANCES[target.category];
-  return `${label} · ${countText}${closingDate ? ', then closed' : ''}`;
+  return `${label} · ${countText}`;
 }

@@ -3,6 +3,7 @@ import { radii, SCREEN_MARGIN, sizes, spacing } from '../../styles/tokens';
 
 export const themedStyles = createThemedStyles(({ colors }) => ({
   intro: {
+    paddingTop: spacing.sm,
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.xxl,
@@ -28,7 +29,11 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
 
   list: { paddingBottom: spacing.xxl },
   margins: { paddingHorizontal: SCREEN_MARGIN },
-  reviewHeader: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  reviewHeader: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   chart: { marginHorizontal: -SCREEN_MARGIN },
   dateOrder: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   sectionHeading: {

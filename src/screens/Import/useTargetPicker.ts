@@ -1,40 +1,62 @@
 import { CATEGORY_APPEARANCES } from '../../config/categories';
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { Holding } from '../../domain/holding';
-import type { SeriesPlan } from '../../domain/import/importPlan';
+import {
+  findDateAfterSeries,
+  type SeriesPlan,
+} from '../../domain/import/importPlan';
 import {
   createNewTarget,
   IMPORT_CATEGORIES,
   type ImportTarget,
 } from '../../domain/import/importTarget';
 import { type DialogOption, useDialogs } from '../../hooks/useDialogs';
+import { formatLongDate } from '../../utils/formatDate';
 import { describeReadings } from './describeImport';
 
 function getHoldingId({ target }: SeriesPlan): string | null {
   return target.type === 'existing' ? target.holding.id : null;
 }
 
-function listTypeOptions(
+/** A target, or the name of the list in which to choose one. */
+type Choice = ImportTarget | 'category' | 'holding';
+
+function listChoices(
   { target }: SeriesPlan,
   hasAvailableHoldings: boolean,
-): DialogOption<ImportTarget['type']>[] {
-  const options: DialogOption<ImportTarget['type']>[] = [
+  closingDate: CalendarDate | undefined,
+): DialogOption<Choice>[] {
+  const choices: Array<DialogOption<Choice> | false> = [
     {
-      value: 'new',
+      value: 'category',
       label: 'Add as a new holding',
       description: 'Choose its category',
       icon: 'plus',
+      isSelected: target.type === 'new' && !target.closingDate,
     },
-    {
-      value: 'existing',
+    target.type === 'new' &&
+      closingDate !== undefined && {
+        value: { ...target, closingDate },
+        label: 'Add as a closed holding',
+        description: `Counts until ${formatLongDate(closingDate)}`,
+        icon: 'archive-outline',
+        isSelected: Boolean(target.closingDate),
+      },
+    hasAvailableHoldings && {
+      value: 'holding',
       label: 'Add to a holding you have',
       description: 'Newer values are kept',
       icon: 'call-merge',
+      isSelected: target.type === 'existing',
     },
-    { value: 'skip', label: 'Skip', icon: 'minus-circle-outline' },
+    {
+      value: { type: 'skip' },
+      label: 'Skip',
+      icon: 'minus-circle-outline',
+      isSelected: target.type === 'skip',
+    },
   ];
-  return options
-    .filter(({ value }) => value !== 'existing' || hasAvailableHoldings)
-    .map(option => ({ ...option, isSelected: option.value === target.type }));
+  return choices.filter(choice => choice !== false);
 }
 
 /** Returns a function that asks where a series goes. It gives null on cancel. */
@@ -83,17 +105,20 @@ export function useTargetPicker(
     const availableHoldings = holdings.filter(
       ({ id, ticker }) => ticker === null && !takenIds.has(id),
     );
-    const type = await chooseOption({
+    const closingDate = findDateAfterSeries(
+      plan.series,
+      plans.map(({ series }) => series),
+    );
+    const choice = await chooseOption({
       title: plan.series.name,
       message: describeReadings([plan.series]),
-      options: listTypeOptions(plan, availableHoldings.length > 0),
+      options: listChoices(plan, availableHoldings.length > 0, closingDate),
     });
-    if (type === 'new') {
+    if (choice === 'category') {
       return chooseCategory(plan);
     }
-    if (type === 'existing') {
-      return chooseHolding(plan, availableHoldings);
-    }
-    return type && { type };
+    return choice === 'holding'
+      ? chooseHolding(plan, availableHoldings)
+      : choice;
   };
 }
