@@ -26,8 +26,7 @@ export function formatGoalHeadline(
       return { text: 'Reached' };
     case 'missed':
       return {
-        text: formatNeededPounds(plan.remainingPence, formatter),
-        suffix: 'short',
+        text: `${formatNeededPounds(plan.remainingPence, formatter)} short`,
       };
   }
 }

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   GestureStateManager,
   type PanGesture,
+  type PanGestureConfig,
   usePanGesture,
 } from 'react-native-gesture-handler';
 import {
@@ -52,47 +53,59 @@ export function useDialGesture({
     }
   }, [isDragging, monthCount, position]);
 
-  const gesture = usePanGesture({
-    testID: 'date-dial-pan',
-    // A drag on the track activates before the scroll view can; a drag that
-    // starts anywhere else fails, and so scrolls.
-    minDistance: 0,
-    onTouchesDown: ({ allTouches: [touch], handlerTag }) => {
-      'worklet';
-      if (touch && !isPointOnTrack(touch, size)) {
-        GestureStateManager.fail(handlerTag);
-      }
-    },
-    onBegin: event => {
-      'worklet';
-      lastAngle.set(getAngleOfPoint(event, size));
-    },
-    onActivate: () => {
-      'worklet';
-      isDragging.set(true);
-    },
-    onUpdate: event => {
-      'worklet';
-      const angle = getAngleOfPoint(event, size);
-      const previousPosition = position.get();
-      const nextPosition = clamp(
-        previousPosition +
-          getAngleDelta(lastAngle.get(), angle) * MONTHS_PER_TURN,
-        minMonthCount,
-        maxMonthCount,
-      );
-      lastAngle.set(angle);
-      position.set(nextPosition);
-      if (Math.round(nextPosition) !== Math.round(previousPosition)) {
-        scheduleOnRN(onStep, Math.round(nextPosition));
-      }
-    },
-    onDeactivate: () => {
-      'worklet';
-      isDragging.set(false);
-      position.set(withTiming(Math.round(position.get()), SETTLE_ANIMATION));
-    },
-  });
+  // Memoised, so that a step's render does not reconfigure the native handler.
+  const config = useMemo(
+    (): PanGestureConfig => ({
+      testID: 'date-dial-pan',
+      // A drag on the track activates before the scroll view can; a drag that
+      // starts anywhere else fails, and so scrolls.
+      minDistance: 0,
+      onTouchesDown: ({ allTouches: [touch], handlerTag }) => {
+        'worklet';
+        if (touch && !isPointOnTrack(touch, size)) {
+          GestureStateManager.fail(handlerTag);
+        }
+      },
+      onBegin: event => {
+        'worklet';
+        lastAngle.set(getAngleOfPoint(event, size));
+      },
+      onActivate: () => {
+        'worklet';
+        isDragging.set(true);
+      },
+      onUpdate: event => {
+        'worklet';
+        const angle = getAngleOfPoint(event, size);
+        const previousPosition = position.get();
+        const nextPosition = clamp(
+          previousPosition +
+            getAngleDelta(lastAngle.get(), angle) * MONTHS_PER_TURN,
+          minMonthCount,
+          maxMonthCount,
+        );
+        lastAngle.set(angle);
+        position.set(nextPosition);
+        if (Math.round(nextPosition) !== Math.round(previousPosition)) {
+          scheduleOnRN(onStep, Math.round(nextPosition));
+        }
+      },
+      onDeactivate: () => {
+        'worklet';
+        isDragging.set(false);
+        position.set(withTiming(Math.round(position.get()), SETTLE_ANIMATION));
+      },
+    }),
+    [
+      isDragging,
+      lastAngle,
+      maxMonthCount,
+      minMonthCount,
+      onStep,
+      position,
+      size,
+    ],
+  );
 
-  return { gesture, position };
+  return { gesture: usePanGesture(config), position };
 }

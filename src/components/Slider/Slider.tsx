@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -23,6 +23,7 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface SliderProps {
   value: number;
+  /** Keep its identity, and that of both callbacks, stable during a drag. */
   scale: SliderScale;
   accessibilityLabel: string;
   /** `value` as it is spoken. */
@@ -54,10 +55,13 @@ export function Slider({
   const { width, onLayout } = useLayoutWidth();
   const travelWidth = Math.max(1, width - THUMB_SIZE);
 
-  function handleStep(nextValue: number): void {
-    triggerHaptic(nextValue === scale.detent ? 'toggle' : 'tick');
-    onChange(nextValue);
-  }
+  const handleStep = useCallback(
+    (nextValue: number) => {
+      triggerHaptic(nextValue === scale.detent ? 'toggle' : 'tick');
+      onChange(nextValue);
+    },
+    [onChange, scale.detent, triggerHaptic],
+  );
 
   function adjustValue(direction: 1 | -1): void {
     if (!isDisabled) {

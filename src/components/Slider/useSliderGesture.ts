@@ -1,6 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   type ComposedGesture,
+  type PanGestureConfig,
+  type TapGestureConfig,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
@@ -60,48 +62,68 @@ export function useSliderGesture({
     }
   }, [isDragging, lastValue, position, restPosition, value]);
 
-  const moveThumb = ({ x }: { x: number }): void => {
-    'worklet';
-    const nextPosition = clamp((x - THUMB_SIZE / 2) / travelWidth, 0, 1);
-    const nextValue = getValueAtPosition(nextPosition, scale);
-    position.set(nextPosition);
-    if (nextValue !== lastValue.get()) {
-      lastValue.set(nextValue);
-      scheduleOnRN(onStep, nextValue);
-    }
-  };
-
-  const releaseThumb = (): void => {
-    'worklet';
-    isDragging.set(false);
-    position.set(
-      withTiming(getPositionOfValue(lastValue.get(), scale), SETTLE_ANIMATION),
-    );
-    scheduleOnRN(onRelease, lastValue.get());
-  };
-
-  const pan = usePanGesture({
-    testID: 'slider-pan',
-    enabled: isEnabled,
-    activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
-    failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
-    onActivate: () => {
+  // Memoised, so that a step's render does not reconfigure the native handlers.
+  const { panConfig, tapConfig } = useMemo(() => {
+    const moveThumb = ({ x }: { x: number }): void => {
       'worklet';
-      isDragging.set(true);
-    },
-    onUpdate: moveThumb,
-    onDeactivate: releaseThumb,
-  });
+      const nextPosition = clamp((x - THUMB_SIZE / 2) / travelWidth, 0, 1);
+      const nextValue = getValueAtPosition(nextPosition, scale);
+      position.set(nextPosition);
+      if (nextValue !== lastValue.get()) {
+        lastValue.set(nextValue);
+        scheduleOnRN(onStep, nextValue);
+      }
+    };
 
-  const tap = useTapGesture({
-    enabled: isEnabled,
-    maxDistance: ACTIVATION_OFFSET,
-    onActivate: event => {
+    const releaseThumb = (): void => {
       'worklet';
-      moveThumb(event);
-      releaseThumb();
-    },
-  });
+      isDragging.set(false);
+      position.set(
+        withTiming(
+          getPositionOfValue(lastValue.get(), scale),
+          SETTLE_ANIMATION,
+        ),
+      );
+      scheduleOnRN(onRelease, lastValue.get());
+    };
 
-  return { gesture: useCompetingGestures(pan, tap), position };
+    const pan: PanGestureConfig = {
+      testID: 'slider-pan',
+      enabled: isEnabled,
+      activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
+      failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
+      onActivate: () => {
+        'worklet';
+        isDragging.set(true);
+      },
+      onUpdate: moveThumb,
+      onDeactivate: releaseThumb,
+    };
+
+    const tap: TapGestureConfig = {
+      enabled: isEnabled,
+      maxDistance: ACTIVATION_OFFSET,
+      onActivate: event => {
+        'worklet';
+        moveThumb(event);
+        releaseThumb();
+      },
+    };
+    return { panConfig: pan, tapConfig: tap };
+  }, [
+    isDragging,
+    isEnabled,
+    lastValue,
+    onRelease,
+    onStep,
+    position,
+    scale,
+    travelWidth,
+  ]);
+
+  const gesture = useCompetingGestures(
+    usePanGesture(panConfig),
+    useTapGesture(tapConfig),
+  );
+  return { gesture, position };
 }

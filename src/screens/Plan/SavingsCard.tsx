@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
@@ -26,9 +26,16 @@ export function SavingsCard({ plan }: { plan: GoalPlan }): ReactNode {
   const formatter = useFormatter();
   const { monthlyPence, previewAmount, saveAmount } =
     useMonthlyAmountDraft(plan);
-  const maxPence = calculateSliderMaxPence(
-    requiredMonthlyPence,
-    plan.monthlyPence,
+  const scale = useMemo(
+    () => ({
+      max: calculateSliderMaxPence(
+        plan.requiredMonthlyPence,
+        plan.monthlyPence,
+      ),
+      step: SLIDER_STEP_PENCE,
+      detent: plan.requiredMonthlyPence,
+    }),
+    [plan],
   );
   const amount =
     monthlyPence === requiredMonthlyPence
@@ -61,13 +68,9 @@ export function SavingsCard({ plan }: { plan: GoalPlan }): ReactNode {
         accessibilityLabel="Monthly amount"
         value={monthlyPence}
         valueText={`${amount} a month`}
-        scale={{
-          max: maxPence,
-          step: SLIDER_STEP_PENCE,
-          detent: requiredMonthlyPence,
-        }}
+        scale={scale}
         minLabel={formatter.formatPounds(0)}
-        maxLabel={formatter.formatPounds(maxPence)}
+        maxLabel={formatter.formatPounds(scale.max)}
         detentLabel="Needed"
         isDisabled={isReadOnly}
         onChange={previewAmount}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { type GoalPlan, toChosenMonthlyPence } from '../../domain/goalPlan';
 import { useRunOperation } from '../../hooks/useOperation';
@@ -22,19 +22,27 @@ export function useMonthlyAmountDraft(plan: GoalPlan): MonthlyAmountDraft {
     null,
   );
 
-  function saveAmount(monthlyPence: number): void {
-    runOperation(setGoalAmounts, {
-      goalId: plan.goal.id,
-      chosenMonthlyPence: toChosenMonthlyPence(plan, monthlyPence),
-    }).catch(() => {
-      setDraft(null);
-      showSaveErrorToast();
-    });
-  }
+  const previewAmount = useCallback(
+    (pence: number) => setDraft({ plan, pence }),
+    [plan],
+  );
+
+  const saveAmount = useCallback(
+    (monthlyPence: number) => {
+      runOperation(setGoalAmounts, {
+        goalId: plan.goal.id,
+        chosenMonthlyPence: toChosenMonthlyPence(plan, monthlyPence),
+      }).catch(() => {
+        setDraft(null);
+        showSaveErrorToast();
+      });
+    },
+    [plan, runOperation, showSaveErrorToast],
+  );
 
   return {
     monthlyPence: draft?.plan === plan ? draft.pence : plan.monthlyPence,
-    previewAmount: pence => setDraft({ plan, pence }),
+    previewAmount,
     saveAmount,
   };
 }
