@@ -23,12 +23,14 @@ async function lowerTarget(page: Page) {
   await openGoalForm(page, 'Edit goal');
   await page.getByLabel('Target', { exact: true }).fill('100k');
   await pressButton(page, 'Save goal');
-  await page.getByText('Nothing more to save').waitFor();
+  await page.getByRole('heading', { name: 'Nothing more to save' }).waitFor();
 }
 
 async function passTargetDate(page: Page) {
   await runInBackground(page, 18 * YEAR_MS);
-  await page.getByText('Choose a new date').waitFor();
+  await page
+    .getByRole('button', { name: 'Choose a new date', exact: true })
+    .waitFor();
 }
 
 export const screenStates: ScreenState[] = [

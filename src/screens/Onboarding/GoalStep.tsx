@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
 import type { GoalEstimateProps } from '../../components/GoalFields/GoalEstimate';
@@ -23,12 +24,14 @@ export function GoalStep({
       title="What are you saving for?"
       footer={<Button label="Continue" onPress={onContinue} />}>
       <GoalFields {...fieldProps} />
-      <Button
-        label="Restore a backup"
-        variant="text"
-        onPress={() => navigation.navigate('RestoreBackup')}
-        style={styles.restoreButton}
-      />
+      <View style={styles.footnote}>
+        <Button
+          label="Restore a backup"
+          variant="text"
+          onPress={() => navigation.navigate('RestoreBackup')}
+          style={styles.restoreButton}
+        />
+      </View>
     </StepLayout>
   );
 }

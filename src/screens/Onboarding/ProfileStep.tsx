@@ -79,7 +79,7 @@ export function ProfileStep({
           <GoalEstimate form={goalForm} defaultGrowthRatePct={growthRatePct} />
         </View>
       )}
-      <View style={styles.privacyNote}>
+      <View style={styles.footnote}>
         <Notice
           kind="success"
           icon="lock-outline"

@@ -38,5 +38,5 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  privacyNote: { marginTop: 'auto' },
+  footnote: { marginTop: 'auto' },
 }));

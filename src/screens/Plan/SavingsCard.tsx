@@ -13,6 +13,7 @@ import {
   SLIDER_STEP_PENCE,
 } from '../../domain/goalProjection';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNeededPounds } from '../../utils/formatGoal';
 import { ProjectionChart } from './ProjectionChart';
 import { ProjectionOutcome } from './ProjectionOutcome';
@@ -24,6 +25,7 @@ export function SavingsCard({ plan }: { plan: GoalPlan }): ReactNode {
   const { requiredMonthlyPence, isReadOnly } = plan;
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { monthlyPence, previewAmount, saveAmount } =
     useMonthlyAmountDraft(plan);
   const scale = useMemo(
@@ -49,8 +51,10 @@ export function SavingsCard({ plan }: { plan: GoalPlan }): ReactNode {
 
   return (
     <Card style={styles.savingsCard}>
-      <View style={styles.amountRow}>
-        <Text weight="medium">If you save</Text>
+      <View style={isLargeText ? styles.stackedAmountRow : styles.amountRow}>
+        <Text weight="medium" style={styles.amountLabel}>
+          If you save
+        </Text>
         {isReadOnly ? (
           <View style={styles.amountButton}>{amountText}</View>
         ) : (

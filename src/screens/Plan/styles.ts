@@ -20,17 +20,18 @@ export const styles = StyleSheet.create({
   },
   summaryText: { flex: 1, gap: spacing.xs },
   savingsCard: { paddingTop: spacing.sm },
+  // Never wraps, which would move the slider while it is being dragged.
   amountRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     marginBottom: -spacing.xs,
   },
+  stackedAmountRow: { paddingTop: spacing.sm },
+  amountLabel: { flexGrow: 1, flexShrink: 1 },
   amountButton: {
     minHeight: sizes.touchTarget,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
