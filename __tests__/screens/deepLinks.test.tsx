@@ -6,7 +6,7 @@ import { renderApp } from '../support/renderApp';
 test('a link opens its tab', async () => {
   const app = await renderApp({ seed: seedGoal });
 
-  await act(async () => app.deepLinks.open('farthing://plan'));
+  await act(async () => app.deepLinks.openUrl('farthing://plan'));
 
   expect(await screen.findByText('Edit goal')).toBeVisible();
 });
@@ -25,7 +25,7 @@ test('the link that launched the app opens after start-up', async () => {
 test('a link does not skip onboarding', async () => {
   const app = await renderApp();
 
-  await act(async () => app.deepLinks.open('farthing://plan'));
+  await act(async () => app.deepLinks.openUrl('farthing://plan'));
 
   expect(screen.getByText('What are you saving for?')).toBeVisible();
 });
@@ -33,7 +33,7 @@ test('a link does not skip onboarding', async () => {
 test('an unknown link is ignored', async () => {
   const app = await renderApp({ seed: seedGoal });
 
-  await act(async () => app.deepLinks.open('farthing://settings/delete'));
+  await act(async () => app.deepLinks.openUrl('farthing://settings/delete'));
 
   expect(await screen.findByTestId('net-worth')).toBeVisible();
 });
