@@ -8,6 +8,7 @@ interface AesGcmParameters {
 export interface WebCrypto {
   getRandomValues(array: Uint8Array): Uint8Array;
   subtle: {
+    digest(algorithm: 'SHA-256', data: Uint8Array): Promise<ArrayBuffer>;
     importKey(
       format: 'raw',
       keyData: Uint8Array,
