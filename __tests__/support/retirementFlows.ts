@@ -29,10 +29,21 @@ export async function renderSaverOnPlan(
   const app = await renderApp({
     settings: { birthDate: saver.birthDate, privacyMode: saver.privacyMode },
     async seed(context) {
-      const goal = await seedGoal(context, { targetPence: 750_000_00, annualSpendPence: saver.annualSpendPence });
-      await setGoalAmounts(context, { goalId: goal.id, chosenMonthlyPence: saver.monthlyPence });
+      const goal = await seedGoal(context, {
+        targetPence: 750_000_00,
+        annualSpendPence: saver.annualSpendPence,
+      });
+      await setGoalAmounts(context, {
+        goalId: goal.id,
+        chosenMonthlyPence: saver.monthlyPence,
+      });
       await seedHolding(context, goal, { balancePence: saver.savingsPence });
-      await seedHolding(context, goal, { name: 'Work pension', category: 'pension', wrapper: 'workplace', balancePence: saver.pensionPence });
+      await seedHolding(context, goal, {
+        name: 'Work pension',
+        category: 'pension',
+        wrapper: 'workplace',
+        balancePence: saver.pensionPence,
+      });
     },
   });
   await openPlan();

@@ -98,7 +98,7 @@ const states: ScreenState[] = [
     name: 'no-age-works',
     height: 1200,
     settings: { growthRatePct: -5 },
-    steps: page => saveSpending(page, '900k'),
+    steps: page => saveSpending(page, '2m'),
   },
   { name: 'missing-inputs', scenario: 'noHoldings', steps: openRetirement },
   { name: 'assumptions', height: 1700, steps: openAssumptions },

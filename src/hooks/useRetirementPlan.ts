@@ -1,6 +1,6 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { QueryState } from '../components/QueryView/QueryView';
 import type { GoalPlan } from '../domain/goalPlan';
 import { findEarliestStopAge } from '../domain/retirement';
 import {
@@ -43,7 +43,10 @@ function calculateOutlook(
 }
 
 /** The retirement plan of the selected goal. */
-export function useRetirementPlan(): QueryState<RetirementPlan> {
+export function useRetirementPlan(): Pick<
+  UseQueryResult<RetirementPlan>,
+  'data' | 'isError'
+> {
   const goalPlanQuery = useSelectedGoalPlan();
   const holdingsQuery = useHoldings();
   const settings = useSettings();

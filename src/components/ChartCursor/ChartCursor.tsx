@@ -7,6 +7,7 @@ const CURSOR_WIDTH = 2;
 interface ChartCursorProps {
   activeIndex: SharedValue<number | null>;
   xPositions: number[];
+  top: number;
   height: number;
   color: string;
 }
@@ -15,6 +16,7 @@ interface ChartCursorProps {
 export function ChartCursor({
   activeIndex,
   xPositions,
+  top,
   height,
   color,
 }: ChartCursorProps): ReactNode {
@@ -25,7 +27,7 @@ export function ChartCursor({
   return (
     <Rect
       x={x}
-      y={0}
+      y={top}
       width={CURSOR_WIDTH}
       height={height}
       color={color}

@@ -38,7 +38,7 @@ export interface FanChartProps {
   onScrub(index: number | null): void;
 }
 
-export const FanChart = memo(function FanChart({
+function FanChartView({
   bands,
   axisValues,
   targetPence,
@@ -128,6 +128,7 @@ export const FanChart = memo(function FanChart({
                 <ChartCursor
                   activeIndex={activeIndex}
                   xPositions={xPositions}
+                  top={0}
                   height={FAN_HEIGHT}
                   color={theme.colors.textPrimary}
                 />
@@ -152,9 +153,11 @@ export const FanChart = memo(function FanChart({
       />
     </>
   );
-});
+}
 
 /** Keeps four-digit labels apart on the narrowest screen. */
 function getYearInterval(yearCount: number): number {
   return [2, 5, 10].find(interval => yearCount / interval <= 5) ?? 20;
 }
+
+export const FanChart = memo(FanChartView);

@@ -61,7 +61,7 @@ function describeBalances(
   return `Savings and pensions by age: ${descriptions.join(', ')}`;
 }
 
-export const BalanceChart = memo(function BalanceChart({
+function BalanceChartView({
   projection,
   milestones,
   onScrub,
@@ -82,7 +82,11 @@ export const BalanceChart = memo(function BalanceChart({
     onIndexChange: onScrub,
     testID: 'balance-chart-drag',
   });
-  const markers = placeMarkers(milestones, balances, width);
+  const markers = placeMarkers(
+    milestones.filter(({ kind }) => kind !== 'lifetimeIsaAccess'),
+    balances,
+    width,
+  );
   const top = markers.length * MARKER_ROW_HEIGHT + 2;
   const height = top + BARS_HEIGHT;
   const paths = createBalancePaths(projection, { width, top, bottom: height });
@@ -144,7 +148,8 @@ export const BalanceChart = memo(function BalanceChart({
                 <ChartCursor
                   activeIndex={activeIndex}
                   xPositions={xPositions}
-                  height={height}
+                  top={top}
+                  height={BARS_HEIGHT}
                   color={colors.textPrimary}
                 />
               </Canvas>
@@ -170,4 +175,6 @@ export const BalanceChart = memo(function BalanceChart({
       <ChartLegend items={series} />
     </>
   );
-});
+}
+
+export const BalanceChart = memo(BalanceChartView);

@@ -50,8 +50,8 @@ export function Headline(props: HeadlineProps): ReactNode {
   const hasAge = !isDefaultAge || earliestStopAge !== null;
   const spending = [
     `Spending ${formatPounds(inputs.annualSpendPence)} a year`,
-    inputs.inflationRatePct !== undefined && 'in today’s money',
     inputs.taxRules !== undefined && 'after tax',
+    inputs.inflationRatePct !== undefined && 'in today’s money',
   ]
     .filter(Boolean)
     .join(' ');

@@ -11,7 +11,7 @@ import { Headline, ScrubHeadline } from './Headline';
 import type { Milestone } from './milestones';
 import { themedStyles } from './styles';
 
-interface OverviewProps {
+export interface OverviewProps {
   outlook: RetirementOutlook;
   stopAge: number;
   projection: RetirementProjection;

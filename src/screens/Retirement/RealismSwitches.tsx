@@ -19,7 +19,7 @@ function describeAlternative(stopAge: number | null, isOn: boolean): string {
 }
 
 /** Each switch shows the earliest stop age that flipping it would give. */
-export const RealismSwitches = memo(function RealismSwitches({
+function RealismSwitchesView({
   sources,
 }: {
   sources: RetirementSources;
@@ -73,4 +73,6 @@ export const RealismSwitches = memo(function RealismSwitches({
       })}
     </ListCard>
   );
-});
+}
+
+export const RealismSwitches = memo(RealismSwitchesView);

@@ -18,10 +18,7 @@ interface RemediesProps {
   stopAge: number;
 }
 
-export const Remedies = memo(function Remedies({
-  inputs,
-  stopAge,
-}: RemediesProps): ReactNode {
+function RemediesView({ inputs, stopAge }: RemediesProps): ReactNode {
   const navigation = useNavigation();
   const { formatPounds } = useFormatter();
   const monthlyPence = findRequiredMonthlySavingsPence(inputs, stopAge);
@@ -71,4 +68,6 @@ export const Remedies = memo(function Remedies({
       </ListCard>
     </>
   );
-});
+}
+
+export const Remedies = memo(RemediesView);

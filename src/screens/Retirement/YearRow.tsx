@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon/Icon';
 import { Tag } from '../../components/Tag/Tag';
@@ -15,8 +15,10 @@ import { themedStyles } from './styles';
 import { YearDetails } from './YearDetails';
 import { listYearFigures, MOVEMENT_COLUMNS } from './yearFigures';
 
+/** Below this window width, four columns need a smaller type size. */
+const NARROW_WIDTH = 360;
+
 const CELL_PROPS = {
-  variant: 'caption',
   align: 'right',
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
@@ -57,13 +59,25 @@ function MovementLine({
   const styles = useStyles(themedStyles);
   const { formatCompact, isMasked } = useFormatter();
   const columns = useColumns();
+  const { width } = useWindowDimensions();
+  const variant =
+    columns.length > 1 && width < NARROW_WIDTH ? 'tag' : 'caption';
   return (
     <View style={styles.movementLine}>
-      <Text variant="caption" color="textSecondary" style={styles.labelCell}>
+      <Text
+        variant={variant}
+        weight="regular"
+        color="textSecondary"
+        style={styles.labelCell}>
         {label}
       </Text>
       {columns.map(({ key }) => (
-        <Text key={key} {...CELL_PROPS} style={styles.cell}>
+        <Text
+          key={key}
+          {...CELL_PROPS}
+          variant={variant}
+          weight="regular"
+          style={styles.cell}>
           {movement[key] === 0 && !isMasked
             ? '–'
             : formatCompact(movement[key])}
@@ -92,7 +106,7 @@ interface YearRowProps {
   onToggle(age: number): void;
 }
 
-export const YearRow = memo(function YearRow({
+function YearRowView({
   row,
   milestones,
   isExpanded,
@@ -136,4 +150,6 @@ export const YearRow = memo(function YearRow({
       {isExpanded && <YearDetails row={row} />}
     </Touchable>
   );
-});
+}
+
+export const YearRow = memo(YearRowView);

@@ -1,5 +1,6 @@
 import {
   createBalancePaths,
+  placeMarkers,
   SHORTFALL_STRIP_HEIGHT,
 } from './balanceChartGeometry';
 
@@ -32,4 +33,11 @@ test('an empty year with a shortfall draws only the shortfall mark', () => {
     debt: '',
     shortfall: 'M14 106v-4h72v4Z',
   });
+});
+
+test('a marker near the right edge has its label on the left', () => {
+  const balances = [{ age: 98 }, { age: 99 }];
+  const [marker] = placeMarkers([{ age: 99 }], balances, 200);
+
+  expect(marker.labelPosition).toEqual({ top: 0, right: 53 });
 });

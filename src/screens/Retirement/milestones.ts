@@ -1,5 +1,6 @@
 import type { AgeBalances } from '../../domain/retirement';
-import type { RetirementInputs } from '../../domain/retirementYear';
+import { calculateStatePensionAge } from '../../domain/statePension';
+import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
 
 export interface Milestone {
   kind: 'stop' | 'pensionAccess' | 'lifetimeIsaAccess' | 'statePension';
@@ -7,9 +8,9 @@ export interface Milestone {
   label: string;
 }
 
-/** Lists the events that affect the projection, in order of age. */
+/** Lists the stop age and the events still to come, in order of age. */
 export function listMilestones(
-  inputs: RetirementInputs,
+  { inputs, sources }: RetirementOutlook,
   stopAge: number,
   balances: readonly AgeBalances[],
 ): Milestone[] {
@@ -29,13 +30,11 @@ export function listMilestones(
       label: 'Lifetime ISA unlocks',
     });
   }
-  if (statePension) {
-    laterEvents.push({
-      kind: 'statePension',
-      age: Math.floor(statePension.startAge),
-      label: 'State Pension',
-    });
-  }
+  laterEvents.push({
+    kind: 'statePension',
+    age: Math.floor(calculateStatePensionAge(sources.birthDate)),
+    label: statePension ? 'State Pension' : 'State Pension age',
+  });
   const stop: Milestone = { kind: 'stop', age: stopAge, label: 'Stop work' };
   return [stop, ...laterEvents.filter(({ age }) => age > currentAge)].sort(
     (first, second) => first.age - second.age,

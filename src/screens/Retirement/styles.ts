@@ -54,7 +54,7 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     rowGap: 2,
   },
   movementLine: { flexDirection: 'row' },
-  labelCell: { minWidth: 54, flexGrow: 1.1, flexBasis: 0 },
+  labelCell: { flex: 1.1 },
   cell: { flex: 1 },
   details: {
     gap: spacing.md,
