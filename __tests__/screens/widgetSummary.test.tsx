@@ -27,6 +27,24 @@ test('the app publishes its figures at launch', async () => {
   });
 });
 
+test('a price refresh publishes the new net worth', async () => {
+  const app = await renderApp({
+    seed: async context =>
+      seedHolding(context, await seedGoal(context), {
+        category: 'stock',
+        balancePence: undefined,
+        ticker: 'VOD',
+        quantity: '1000',
+      }),
+  });
+  await waitForSummary(app, { netWorth: { text: '£720' } });
+  app.priceSource.setPrice({ ticker: 'VOD', kind: 'stock', priceGbp: '0.8' });
+
+  await app.runInBackground(16 * 60_000);
+
+  await waitForSummary(app, { netWorth: { text: '£800' } });
+});
+
 test('key-value storage holds the published summary', async () => {
   const app = await renderApp({ seed });
   await waitForSummary(app, { version: 1 });
