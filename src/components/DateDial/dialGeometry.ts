@@ -8,7 +8,7 @@ export const KNOB_SIZE = 34;
 
 const TRACK_TOUCH_SLOP = 30;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

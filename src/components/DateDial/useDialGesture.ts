@@ -60,14 +60,11 @@ export function useDialGesture({
       // A drag on the track activates before the scroll view can; a drag that
       // starts anywhere else fails, and so scrolls.
       minDistance: 0,
-      onTouchesDown: ({ allTouches: [touch], handlerTag }) => {
-        'worklet';
-        if (touch && !isPointOnTrack(touch, size)) {
-          GestureStateManager.fail(handlerTag);
-        }
-      },
       onBegin: event => {
         'worklet';
+        if (!isPointOnTrack(event, size)) {
+          GestureStateManager.fail(event.handlerTag);
+        }
         lastAngle.set(getAngleOfPoint(event, size));
       },
       onActivate: () => {

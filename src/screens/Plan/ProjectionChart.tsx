@@ -34,12 +34,8 @@ export function ProjectionChart({
   const { colors } = theme;
   const { formatPounds } = useFormatter();
   const { width, onLayout } = useLayoutWidth();
-  const { targetY, endPoint, line, area, gapArea } = buildProjectionGeometry(
-    plan,
-    monthlyPence,
-    width,
-    CHART_HEIGHT,
-  );
+  const { targetY, targetLabelAlign, endPoint, line, area, gapArea } =
+    buildProjectionGeometry(plan, monthlyPence, width, CHART_HEIGHT);
   const target = formatPounds(plan.targetPence);
   const targetMonth = formatMonthAndYear(plan.goal.targetDate);
 
@@ -53,6 +49,7 @@ export function ProjectionChart({
       <Text
         variant="caption"
         color="textSecondary"
+        align={targetLabelAlign}
         style={[
           styles.targetLabel,
           { transform: [{ translateY: targetY - 2 }] },

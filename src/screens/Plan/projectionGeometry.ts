@@ -10,8 +10,10 @@ interface Point {
   y: number;
 }
 
-export interface ProjectionGeometry {
+interface ProjectionGeometry {
   targetY: number;
+  /** The side on which the line is further from the target's label. */
+  targetLabelAlign: 'left' | 'right';
   endPoint: Point;
   /** SVG paths. `gapArea` lies between the line and the required amount's. */
   line: string;
@@ -58,8 +60,12 @@ export function buildProjectionGeometry(
   const requiredPoints = sampleBalances(plan, plan.requiredMonthlyPence).map(
     toPoint,
   );
+  const isTargetMetEarly = balances
+    .slice(0, SEGMENT_COUNT / 2)
+    .some(pence => pence >= plan.targetPence);
   return {
     targetY: getY(plan.targetPence),
+    targetLabelAlign: isTargetMetEarly ? 'right' : 'left',
     endPoint: toPoint(
       calculateFutureValuePence({ ...plan, monthlyPence }),
       SEGMENT_COUNT,
