@@ -1,45 +1,43 @@
-import type { Holding } from '../../src/domain/holding';
-import { addGoal } from '../../src/operations/goalOperations';
-import { addHolding } from '../../src/operations/holdingOperations';
-import type { OperationContext } from '../../src/operations/operation';
+import { recordPayment } from '../../src/operations/entryOperations';
+import { seedGoal, seedHolding } from './goalFixtures';
+
+const ISA = { category: 'isa_fund', wrapper: 'isa', isaType: 'standard' };
 
 /** Adds a goal and one holding per kind of allowance, each worth £50,000. */
-export async function seedAllowanceHoldings(context: OperationContext) {
-  const goal = await addGoal(context, {
-    details: {
-      name: 'Retire early',
-      type: 'retirement',
-      targetPence: 500_000_00,
-      targetDate: '2047-01-01',
-      annualSpendPence: null,
-      growthRatePct: null,
-    },
-  });
+export async function seedAllowanceHoldings(context) {
+  const goal = await seedGoal(context);
 
-  async function addManualHolding(name: string, fields: Partial<Holding>) {
-    const { category = 'isa_fund', wrapper = 'isa', isaType = null } = fields;
-    const { holdingId } = await addHolding(context, {
-      name,
-      category,
-      wrapper,
-      isaType,
-      goalId: goal.id,
-      countsTowardGoal: true,
-      balancePence: 50_000_00,
-    });
-    return holdingId;
+  async function addHolding(name, fields = {}) {
+    const input = { name, balancePence: 50_000_00, ...fields };
+    return (await seedHolding(context, goal, input)).holdingId;
   }
 
   return {
-    cashId: await addManualHolding('Savings', {
-      category: 'cash',
-      wrapper: 'none',
+    cashId: await addHolding('Savings'),
+    isaId: await addHolding('Global tracker', ISA),
+    flexibleIsaId: await addHolding('Cash ISA', {
+      ...ISA,
+      isaType: 'flexible',
     }),
-    isaId: await addManualHolding('Global tracker', { isaType: 'standard' }),
-    flexibleIsaId: await addManualHolding('Cash ISA', { isaType: 'flexible' }),
-    sippId: await addManualHolding('Old pots', {
+    sippId: await addHolding('Old pots', {
       category: 'pension',
       wrapper: 'sipp',
     }),
+  };
+}
+
+/**
+ * Returns a `seed` for `renderApp` that adds those holdings and then the
+ * payments of `listPayments`, by default contributions on 11 January 2027.
+ */
+export function createAllowanceSeed(listPayments = _holdingIds => []) {
+  return async context => {
+    for (const payment of listPayments(await seedAllowanceHoldings(context))) {
+      await recordPayment(context, {
+        type: 'contribution',
+        date: '2027-01-11',
+        ...payment,
+      });
+    }
   };
 }

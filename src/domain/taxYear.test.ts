@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { addDays, toCalendarDate } from './calendarDate';
 import {
   addTaxYears,
+  calculateElapsedFraction,
   countDaysToTaxYearEnd,
   getTaxYear,
   getTaxYearEnd,
@@ -79,4 +80,12 @@ test('a tax year runs from 6 April to 5 April', () => {
 
 test('addTaxYears crosses a century', () => {
   expect(addTaxYears('2098/99', 1)).toBe('2099/00');
+});
+
+test.each([
+  ['2026-04-06', 0],
+  ['2026-10-05', 0.5],
+  ['2027-04-05', 1],
+])('on %s the elapsed fraction is %d', (date, expectedFraction) => {
+  expect(calculateElapsedFraction(date)).toBe(expectedFraction);
 });

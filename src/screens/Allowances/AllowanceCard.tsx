@@ -72,12 +72,14 @@ export function AllowanceCard({
             {title}
           </Text>
         </View>
-        <Text variant="section">
-          {remainingText}
-          <Text variant="caption" color="textSecondary">
-            {isCurrent ? ' left' : ' unused'}
+        <View style={styles.figureLine}>
+          <Text variant="section" testID={`${kind}-remaining`}>
+            {remainingText}
           </Text>
-        </Text>
+          <Text variant="caption" color="textSecondary">
+            {isCurrent ? 'left' : 'unused'}
+          </Text>
+        </View>
       </View>
       <ProgressBar
         fraction={usedPence / Math.max(1, limitPence)}

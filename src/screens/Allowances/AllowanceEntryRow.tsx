@@ -7,7 +7,6 @@ import type { AllowanceEntry } from '../../domain/allowances/allowanceUsage';
 import type { Formatter } from '../../domain/formatter';
 import { getPaidPence } from '../../domain/ledger/payments';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../utils/formatDate';
 
 function describeEntry(
@@ -41,7 +40,8 @@ export function AllowanceEntryRow({
 }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const date = formatShortDate(entry.date, useToday());
+  // Its own date as the reference omits the year, which the heading gives.
+  const date = formatShortDate(entry.date, entry.date);
   const description = describeEntry(entry, formatter);
   const { holding, type, amountPence } = entry;
 

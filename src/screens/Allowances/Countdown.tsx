@@ -26,12 +26,14 @@ export function Countdown(): ReactNode {
   }
   return (
     <View accessible style={styles.tileText}>
-      <Text variant="display" color="tileAccent">
-        {dayCount}
-        <Text variant="section" color="tileAccent">
-          {dayCount === 1 ? ' day' : ' days'}
+      <View style={styles.figureLine}>
+        <Text variant="display" color="tileAccent">
+          {dayCount}
         </Text>
-      </Text>
+        <Text variant="subheading" color="tileAccent">
+          {dayCount === 1 ? 'day' : 'days'}
+        </Text>
+      </View>
       <Text color="tileTextSecondary">until 5 April</Text>
     </View>
   );

@@ -31,7 +31,7 @@ export function EmptyContributions({
       })),
     });
     if (holdingId !== null) {
-      navigation.navigate('HoldingDetail', { holdingId });
+      navigation.navigate('PaymentForm', { holdingId });
     }
   }
 

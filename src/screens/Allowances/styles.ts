@@ -15,6 +15,12 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.tile,
   },
   tileText: { flex: 1, gap: spacing.xs },
+  figureLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
   reminderSwitch: { minWidth: 72, alignItems: 'center', gap: spacing.xs },
   card: { gap: spacing.md },
   cardLine: {

@@ -125,7 +125,7 @@ export function CarryForwardForm({
       <SwitchRow
         isFlush
         title="Use carry forward"
-        subtitle="Switch off if your allowance is tapered or you’ve started drawing a pension"
+        subtitle="Switch off if you have a tapered or money purchase allowance"
         isOn={values.isEnabled}
         onChange={isOn => setValue('isEnabled', isOn, { shouldDirty: true })}
       />
