@@ -18,7 +18,7 @@ export const tickerSchema = z
   .string()
   .trim()
   .toUpperCase()
-  .min(1, 'Enter a ticker')
+  .min(1, { message: 'Enter a ticker', abort: true })
   .max(MAX_TICKER_LENGTH, `Use ${MAX_TICKER_LENGTH} characters or fewer`)
   .regex(TICKER_PATTERN, 'Enter a ticker like VOD or BT.A');
 

@@ -1,9 +1,9 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Figure } from '../../components/Figure/Figure';
 import { HistoryChart } from '../../components/HistoryChart/HistoryChart';
-import { Icon } from '../../components/Icon/Icon';
 import { QueryView } from '../../components/QueryView/QueryView';
 import { RangePills } from '../../components/RangePills/RangePills';
 import { Tag } from '../../components/Tag/Tag';
@@ -17,7 +17,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useHoldingHistory } from '../../hooks/useHistory';
 import { useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
-import { CATEGORY_TONES } from '../../styles/tones';
 import { formatLongDate } from '../../utils/formatDate';
 import { formatFreshness } from '../../utils/formatFreshness';
 import { themedStyles } from './styles';
@@ -34,21 +33,22 @@ function ValueHeader({ holding, scrubbedPoint }: ValueHeaderProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { formatPounds } = useFormatter();
   const today = useToday();
-  const { background: backgroundColor } = useHeaderTint(holding);
-  const { category, archivedAt } = holding;
+  const { background: backgroundColor, tint } = useHeaderTint(holding);
+  const { category } = holding;
   const tag = isLiability(category) ? 'Owed' : getWrapperTag(holding);
 
   return (
     <View>
       <View style={[styles.overscrollFill, { backgroundColor }]} />
       <View style={[styles.header, { backgroundColor }]}>
-        <View style={styles.watermark}>
-          <Icon
-            name={CATEGORY_APPEARANCES[category].icon}
-            tone={archivedAt === null ? CATEGORY_TONES[category] : 'grey'}
-            size={WATERMARK_SIZE}
-          />
-        </View>
+        <MaterialDesignIcons
+          aria-hidden
+          allowFontScaling={false}
+          name={CATEGORY_APPEARANCES[category].icon}
+          color={tint}
+          size={WATERMARK_SIZE}
+          style={styles.watermark}
+        />
         <View style={styles.nameLine}>
           <Text role="heading" weight="medium" style={styles.name}>
             {holding.name}

@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, SCREEN_MARGIN, spacing } from '../../styles/tokens';
 
-export const themedStyles = createThemedStyles(({ colors }) => ({
+export const themedStyles = createThemedStyles(({ colors, colorScheme }) => ({
   inset: { paddingHorizontal: SCREEN_MARGIN },
   topBar: {
     flexDirection: 'row',
@@ -26,7 +26,12 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radii.header,
     overflow: 'hidden',
   },
-  watermark: { position: 'absolute', right: -28, bottom: -40, opacity: 0.14 },
+  watermark: {
+    position: 'absolute',
+    right: -28,
+    bottom: -40,
+    opacity: colorScheme === 'dark' ? 0.14 : 0.38,
+  },
   nameLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

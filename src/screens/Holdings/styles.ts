@@ -9,7 +9,7 @@ export const themedStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.xl,
   },
   listHeader: { gap: spacing.sm },
-  firstSectionHeading: { gap: spacing.xs, paddingTop: spacing.xs },
+  firstSectionHeading: { gap: spacing.xs, paddingTop: spacing.sm },
   sectionHeading: { paddingTop: spacing.lg },
   groupHeading: { paddingTop: spacing.md },
   headingAboveCard: { paddingBottom: spacing.md },
