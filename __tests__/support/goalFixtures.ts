@@ -1,19 +1,18 @@
 import { addGoal } from '../../src/operations/goalOperations';
 import { addHolding } from '../../src/operations/holdingOperations';
 
-/** By default £100,000 in 120 months, which needs £647.83 a month at 5%. */
+/** £100,000 in 120 months, which needs £647.83 a month at 5%. */
+export const GOAL_DETAILS = {
+  name: 'Retirement',
+  type: 'retirement',
+  targetPence: 100_000_00,
+  targetDate: '2037-01-11',
+  annualSpendPence: null,
+  growthRatePct: null,
+};
+
 export function seedGoal(context, overrides = {}) {
-  return addGoal(context, {
-    details: {
-      name: 'Retirement',
-      type: 'retirement',
-      targetPence: 100_000_00,
-      targetDate: '2037-01-11',
-      annualSpendPence: null,
-      growthRatePct: null,
-      ...overrides,
-    },
-  });
+  return addGoal(context, { details: { ...GOAL_DETAILS, ...overrides } });
 }
 
 export function seedHolding(context, goal, overrides = {}) {

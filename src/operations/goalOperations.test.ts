@@ -1,70 +1,42 @@
-import { randomUUID } from 'node:crypto';
-
-import { createBetterSqliteDriver } from '../../dev/betterSqliteDriver';
-import { insertRows } from '../db/bulkRows';
-import { openDatabase } from '../db/database';
+import { createTestContext } from '../../__tests__/support/createTestContext';
+import {
+  GOAL_DETAILS,
+  seedGoal,
+  seedHolding,
+} from '../../__tests__/support/goalFixtures';
 import { listGoals } from '../db/goalRepository';
 import { listHoldings } from '../db/holdingRepository';
-import { holdings } from '../db/schema';
 import {
   addGoal,
   deleteGoal,
   setGoalAmounts,
   updateGoal,
 } from './goalOperations';
+import { closeHolding } from './holdingOperations';
 
-const DETAILS = {
-  name: 'Retire early',
-  type: 'retirement',
-  targetPence: 10_000_000,
-  targetDate: '2037-01-11',
-  annualSpendPence: null,
-  growthRatePct: null,
-};
-const HOUSE_DETAILS = { ...DETAILS, name: 'Flat', type: 'house' };
+const HOUSE_DETAILS = { ...GOAL_DETAILS, name: 'Flat', type: 'house' };
 
 let context;
-let now;
 let goal;
 
 const readGoals = () => context.database.read(listGoals);
 const readHoldings = () => context.database.read(listHoldings);
 
-async function insertHolding(category, overrides = {}) {
-  const holding = {
-    id: randomUUID(),
-    name: category,
-    category,
-    wrapper: 'none',
-    isaType: null,
-    ticker: null,
-    quantity: null,
-    manualValuePence: 100,
-    goalId: goal.id,
-    countsTowardGoal: true,
-    createdAt: now.toISOString(),
-    archivedAt: null,
-    ...overrides,
-  };
-  await context.database.transaction(executor =>
-    insertRows(executor, holdings, [holding]),
-  );
+async function insertHolding(category) {
+  const wrapper = category === 'pension' ? 'sipp' : 'none';
+  await seedHolding(context, goal, { category, wrapper });
+  const [holding] = await readHoldings();
   return holding;
 }
 
 beforeEach(async () => {
-  now = new Date('2027-01-11T09:41:00Z');
-  context = {
-    database: await openDatabase(createBetterSqliteDriver()),
-    clock: { now: () => now },
-    generateId: randomUUID,
-  };
-  goal = await addGoal(context, { details: DETAILS });
+  context = await createTestContext();
+  goal = await seedGoal(context);
 });
 
 describe('addGoal', () => {
   test('stores the details', async () => {
-    expect(await readGoals()).toMatchObject([DETAILS]);
+    expect(await readGoals()).toMatchObject([GOAL_DETAILS]);
   });
 
   test.each([
@@ -75,7 +47,7 @@ describe('addGoal', () => {
     { growthRatePct: 20.1 },
     { name: ' ' },
   ])('rejects %j', async overrides => {
-    const details = { ...DETAILS, ...overrides };
+    const details = { ...GOAL_DETAILS, ...overrides };
     await expect(addGoal(context, { details })).rejects.toThrow(
       Object.keys(overrides)[0],
     );
@@ -103,11 +75,11 @@ describe('updateGoal', () => {
   const update = overrides =>
     updateGoal(context, {
       goalId: goal.id,
-      details: { ...DETAILS, ...overrides },
+      details: { ...GOAL_DETAILS, ...overrides },
     });
 
   test('accepts a past date that is unchanged', async () => {
-    now = new Date('2040-01-01T12:00:00Z');
+    context.clock.setNow('2040-01-01T12:00:00Z');
     await update({ name: 'Renamed' });
     expect(await readGoals()).toMatchObject([{ name: 'Renamed' }]);
   });
@@ -140,7 +112,7 @@ describe('updateGoal', () => {
 
 describe('deleteGoal', () => {
   async function deleteIntoNewGoal() {
-    now = new Date('2027-01-12T09:41:00Z');
+    context.clock.setNow('2027-01-12T09:41:00Z');
     const destination = await addGoal(context, { details: HOUSE_DETAILS });
     const { undo } = await deleteGoal(context, {
       goalId: goal.id,
@@ -150,7 +122,8 @@ describe('deleteGoal', () => {
   }
 
   test('moves closed holdings to the destination too', async () => {
-    await insertHolding('cash', { archivedAt: now.toISOString() });
+    const { id } = await insertHolding('cash');
+    await closeHolding(context, { holdingId: id });
     const { destination } = await deleteIntoNewGoal();
     expect(await readHoldings()).toMatchObject([{ goalId: destination.id }]);
   });

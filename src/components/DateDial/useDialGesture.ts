@@ -13,6 +13,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { durationsMs } from '../../styles/tokens';
 import {
   getAngleDelta,
   getAngleOfPoint,
@@ -20,7 +21,7 @@ import {
   MONTHS_PER_TURN,
 } from './dialGeometry';
 
-const SETTLE_ANIMATION = { duration: 150 };
+const SETTLE_ANIMATION = { duration: durationsMs.press };
 
 interface DialGestureOptions {
   size: number;

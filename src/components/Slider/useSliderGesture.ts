@@ -15,6 +15,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { durationsMs } from '../../styles/tokens';
 import {
   getPositionOfValue,
   getValueAtPosition,
@@ -22,7 +23,7 @@ import {
   THUMB_SIZE,
 } from './sliderScale';
 
-const SETTLE_ANIMATION = { duration: 150 };
+const SETTLE_ANIMATION = { duration: durationsMs.press };
 const ACTIVATION_OFFSET = 4;
 const SCROLL_OFFSET = 10;
 
