@@ -1,3 +1,4 @@
+import { BulkUpdateScreen } from '../../screens/BulkUpdate/BulkUpdateScreen';
 import type { RouteTable } from './routeTable';
 
 export type UpdateParamList = {
@@ -8,4 +9,6 @@ export type UpdateParamList = {
   };
 };
 
-export const updateRoutes: RouteTable<UpdateParamList> = {};
+export const updateRoutes: RouteTable<UpdateParamList> = {
+  BulkUpdate: { component: BulkUpdateScreen, presentation: 'card' },
+};

@@ -10,6 +10,7 @@ import { ChangeBreakdownCard } from './ChangeBreakdownCard';
 import { FirstHoldingCard } from './FirstHoldingCard';
 import { GoalCards } from './GoalCards';
 import { NetWorthHeader } from './NetWorthHeader';
+import { StaleValuesPrompt } from './StaleValuesPrompt';
 
 export function HomeScreen(): ReactNode {
   const summaryQuery = useNetWorthSummary();
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactNode {
             <FirstHoldingCard />
           )}
           <PriceNotices holdings={holdings} />
+          <StaleValuesPrompt holdings={holdings} />
           <GoalCards />
           {hasHoldings && <ChangeBreakdownCard />}
         </ScrollScreen>

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListCard } from '../../components/Card/ListCard';
+import { IconBadge } from '../../components/IconBadge/IconBadge';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { ListRow } from '../../components/ListRow/ListRow';
+import {
+  isStalePromptDismissed,
+  listStaleHoldings,
+} from '../../domain/bulkUpdate';
+import type { ValuedHolding } from '../../domain/valuedHolding';
+import { useApplySettings, useSettings } from '../../hooks/useSettings';
+import { useToday } from '../../hooks/useToday';
+import { formatAge } from '../../utils/formatFreshness';
+import { styles } from './updateStyles';
+
+export function StaleValuesPrompt({
+  holdings,
+}: {
+  holdings: readonly ValuedHolding[];
+}): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const applySettings = useApplySettings();
+  const { stalePromptDismissedOn } = useSettings();
+  const staleHoldings = listStaleHoldings(holdings, today);
+  const [firstHolding] = staleHoldings;
+
+  if (!firstHolding || isStalePromptDismissed(stalePromptDismissedOn, today)) {
+    return null;
+  }
+  return (
+    <ListCard>
+      <View style={styles.prompt}>
+        <View style={styles.promptRow}>
+          <ListRow
+            leading={<IconBadge icon="update" tone="cyan" />}
+            title="Update your values"
+            subtitle={
+              staleHoldings.length === 1
+                ? `${firstHolding.name}, ${formatAge(firstHolding.lastValuedOn, today)}`
+                : `${staleHoldings.length} are over a month old`
+            }
+            onPress={() => navigation.navigate('BulkUpdate')}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          variant="plain"
+          accessibilityLabel="Dismiss for a month"
+          onPress={() => applySettings({ stalePromptDismissedOn: today })}
+        />
+      </View>
+    </ListCard>
+  );
+}
