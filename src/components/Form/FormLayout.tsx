@@ -19,6 +19,8 @@ interface FormLayoutProps {
 export function FormLayout({ children, footer }: FormLayoutProps): ReactNode {
   const styles = useStyles(themedStyles);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <>
@@ -26,10 +28,16 @@ export function FormLayout({ children, footer }: FormLayoutProps): ReactNode {
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}>
+        style={styles.scrollView}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
         {children}
       </KeyboardAwareScrollView>
-      <StickyFooter onHeightChange={setFooterHeight}>{footer}</StickyFooter>
+      <StickyFooter
+        hasSeparator={contentHeight > viewportHeight + spacing.lg}
+        onHeightChange={setFooterHeight}>
+        {footer}
+      </StickyFooter>
     </>
   );
 }

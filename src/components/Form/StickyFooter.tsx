@@ -8,6 +8,8 @@ import { themedStyles } from './styles';
 
 interface StickyFooterProps {
   children: ReactNode;
+  /** Marks the edge under which content scrolls. */
+  hasSeparator?: boolean;
   /** Reports the height that the footer covers above an open keyboard. */
   onHeightChange?(height: number): void;
 }
@@ -15,6 +17,7 @@ interface StickyFooterProps {
 /** Sits above the home bar, and rises with the keyboard. */
 export function StickyFooter({
   children,
+  hasSeparator = true,
   onHeightChange,
 }: StickyFooterProps): ReactNode {
   const styles = useStyles(themedStyles);
@@ -23,7 +26,11 @@ export function StickyFooter({
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.footer, { paddingBottom: insets.bottom }]}>
+      style={[
+        styles.footer,
+        hasSeparator && styles.separatedFooter,
+        { paddingBottom: insets.bottom },
+      ]}>
       <View
         style={styles.footerContent}
         onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}>

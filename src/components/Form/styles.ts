@@ -10,7 +10,12 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  footer: { backgroundColor: colors.surface },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  separatedFooter: { borderTopColor: colors.separator },
   footerContent: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
