@@ -5,24 +5,14 @@ import { planSeries } from '../../src/domain/import/importPlan';
 import { suggestAssignments } from '../../src/domain/import/importTarget';
 import { parseImportFile } from '../../src/domain/import/parseImportFile';
 import type { AddHoldingInput } from '../../src/domain/ledger/ledgerInputs';
-import { addGoal } from '../../src/operations/goalOperations';
-import { addHolding } from '../../src/operations/holdingOperations';
 import { importBalances } from '../../src/operations/importBalances';
 import type { OperationContext } from '../../src/operations/operation';
 import { createTestContext } from './createTestContext';
+import { seedGoal, seedHolding } from './goalFixtures';
 
 export async function createContextWithGoal({ now }: { now?: string } = {}) {
   const context = await createTestContext({ now });
-  await addGoal(context, {
-    details: {
-      name: 'Retire early',
-      type: 'retirement',
-      targetPence: 10_000_000,
-      targetDate: '2037-01-11',
-      annualSpendPence: null,
-      growthRatePct: null,
-    },
-  });
+  await seedGoal(context);
   return context;
 }
 
@@ -36,16 +26,12 @@ export async function addTestHolding(
   context: OperationContext,
   overrides: Partial<AddHoldingInput> = {},
 ) {
-  const { holdingId } = await addHolding(context, {
+  const goal = { id: await getFirstGoalId(context) };
+  const { holdingId } = await seedHolding(context, goal, {
     name: 'Saver',
-    category: 'cash',
-    wrapper: 'none',
-    isaType: null,
-    goalId: await getFirstGoalId(context),
-    countsTowardGoal: true,
     balancePence: 100_000,
     ...overrides,
-  } as AddHoldingInput);
+  });
   return holdingId;
 }
 

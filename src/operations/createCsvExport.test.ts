@@ -50,7 +50,7 @@ test('an empty database gives four files with a BOM and a header', async () => {
 
 test('the goals file has pounds with two decimals and ISO dates', async () => {
   expect(await exportRows('goals')).toMatchObject([
-    { Name: 'Retire early', Target: '100000.00', 'Target date': '2037-01-11' },
+    { Name: 'Retirement', Target: '100000.00', 'Target date': '2037-01-11' },
   ]);
 });
 

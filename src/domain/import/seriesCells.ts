@@ -41,23 +41,36 @@ export function getColumnLabel(heading: Cell): string {
   return heading.text || `Column ${formatColumn(heading.columnIndex)}`;
 }
 
-function refuseTooManyHoldings(nameCells: Cell[]): void {
-  const holdingCount = nameCells.filter(
-    ({ text }) => text !== '' && !isSummaryLabel(text),
-  ).length;
-  if (holdingCount > MAX_IMPORT_HOLDING_COUNT) {
+/** A quick bound that leaves room for totals and notes beside the holdings. */
+function refuseTooManyNames(nameCount: number): void {
+  if (nameCount > MAX_IMPORT_HOLDING_COUNT * 2) {
     throw new ImportRefusal(REFUSAL_MESSAGES.tooManyHoldings);
   }
 }
 
-function appendValueCell(
-  valueCells: ValueCell[],
+function refuseTooManyHoldings(nameCells: Cell[]): void {
+  const names = nameCells.map(({ text }) => text).filter(text => text !== '');
+  refuseTooManyNames(names.length);
+  if (
+    names.filter(name => !isSummaryLabel(name)).length >
+    MAX_IMPORT_HOLDING_COUNT
+  ) {
+    throw new ImportRefusal(REFUSAL_MESSAGES.tooManyHoldings);
+  }
+}
+
+/** Visits only the row's own cells, however wide the header is. */
+function listFilledCells(rows: string[][], rowIndex: number): Cell[] {
+  return (rows[rowIndex] ?? [])
+    .map((text, columnIndex) => ({ text: text.trim(), rowIndex, columnIndex }))
+    .filter(({ text }) => text !== '');
+}
+
+function toValueCell(
   { text, rowIndex, columnIndex }: Cell,
   dateCell: Cell,
-): void {
-  if (text !== '') {
-    valueCells.push({ text, rowIndex, columnIndex, dateCell });
-  }
+): ValueCell {
+  return { text, rowIndex, columnIndex, dateCell };
 }
 
 /** Separates totals and other labelled rows or columns from dated ones. */
@@ -75,15 +88,14 @@ function listDateColumnCells(body: Body, columnIndex: number): Cell[] {
   const cells = body.rowIndexes.map(rowIndex =>
     getCell(body.rows, rowIndex, columnIndex),
   );
+  const joinLabels = (labelCells: Cell[]): string =>
+    labelCells.map(cell => `${cell.columnIndex}:${cell.text}`).join();
+  const headerText = joinLabels(body.headings.filter(({ text }) => text));
   return cells.filter(({ text, rowIndex }) => {
     if (/\d/.test(text) || !isDateHeading(text)) {
       return true;
     }
-    const isSameHeader = body.headings.every(
-      heading =>
-        getCell(body.rows, rowIndex, heading.columnIndex).text === heading.text,
-    );
-    if (!isSameHeader) {
+    if (joinLabels(listFilledCells(body.rows, rowIndex)) !== headerText) {
       throw new ImportRefusal(REFUSAL_MESSAGES.secondTable(rowIndex));
     }
     return false;
@@ -94,19 +106,20 @@ function collectDatesDown(
   body: Body,
   { dateColumnIndex }: LayoutOfType<'datesDown'>,
 ): LayoutCells {
-  const nameCells = body.headings.filter(
-    ({ columnIndex }) => columnIndex !== dateColumnIndex,
+  refuseTooManyHoldings(
+    body.headings.filter(({ columnIndex }) => columnIndex !== dateColumnIndex),
   );
-  refuseTooManyHoldings(nameCells);
   const dates = splitDateCells(listDateColumnCells(body, dateColumnIndex));
-  const series = nameCells.map(nameCell => {
-    const valueCells: ValueCell[] = [];
-    for (const dateCell of dates.dateCells) {
-      const cell = getCell(body.rows, dateCell.rowIndex, nameCell.columnIndex);
-      appendValueCell(valueCells, cell, dateCell);
+  const columns = body.headings.map((nameCell): SeriesCells => ({
+    nameCell,
+    valueCells: [],
+  }));
+  for (const dateCell of dates.dateCells) {
+    for (const cell of listFilledCells(body.rows, dateCell.rowIndex)) {
+      columns[cell.columnIndex]?.valueCells.push(toValueCell(cell, dateCell));
     }
-    return { nameCell, valueCells };
-  });
+  }
+  const series = columns.filter((_, index) => index !== dateColumnIndex);
   return { ...dates, series };
 }
 
@@ -118,25 +131,31 @@ function collectDatesAcross(
     getCell(body.rows, rowIndex, nameColumnIndex),
   );
   refuseTooManyHoldings(nameCells);
+  const amountColumnIndexes = new Set(
+    body.rowIndexes
+      .flatMap(rowIndex => listFilledCells(body.rows, rowIndex))
+      .filter(({ text }) => isAmountLike(text))
+      .map(({ columnIndex }) => columnIndex),
+  );
+  const isTextColumn = ({ text, columnIndex }: Cell): boolean =>
+    text !== '' && !amountColumnIndexes.has(columnIndex) && !isDateLike(text);
   const headings = body.headings.filter(
     ({ columnIndex }) => columnIndex !== nameColumnIndex,
   );
-  const hasAmounts = ({ columnIndex }: Cell): boolean =>
-    body.rowIndexes.some(rowIndex =>
-      isAmountLike(getCell(body.rows, rowIndex, columnIndex).text),
-    );
-  const isTextColumn = (heading: Cell): boolean =>
-    heading.text !== '' && !isDateLike(heading.text) && !hasAmounts(heading);
   const { dateCells, ignoredLabels } = splitDateCells(
     headings.filter(heading => !isTextColumn(heading)),
   );
+  const dateCellsByColumn = new Map(
+    dateCells.map(cell => [cell.columnIndex, cell]),
+  );
 
   const series = nameCells.map(nameCell => {
-    const valueCells: ValueCell[] = [];
-    for (const dateCell of dateCells) {
-      const cell = getCell(body.rows, nameCell.rowIndex, dateCell.columnIndex);
-      appendValueCell(valueCells, cell, dateCell);
-    }
+    const valueCells = listFilledCells(body.rows, nameCell.rowIndex).flatMap(
+      cell => {
+        const dateCell = dateCellsByColumn.get(cell.columnIndex);
+        return dateCell ? [toValueCell(cell, dateCell)] : [];
+      },
+    );
     if (valueCells.filter(({ text }) => isDateLike(text)).length > 1) {
       throw new ImportRefusal(REFUSAL_MESSAGES.secondTable(nameCell.rowIndex));
     }
@@ -164,8 +183,11 @@ function collectRowPerValue(
     keysByText.set(nameCell.text, key);
     const series = seriesByKey.get(key) ?? { nameCell, valueCells: [] };
     seriesByKey.set(key, series);
+    refuseTooManyNames(seriesByKey.size);
     const cell = getCell(body.rows, dateCell.rowIndex, valueColumnIndex);
-    appendValueCell(series.valueCells, cell, dateCell);
+    if (cell.text !== '') {
+      series.valueCells.push(toValueCell(cell, dateCell));
+    }
   }
 
   const series = [...seriesByKey.values()];
@@ -218,5 +240,7 @@ export function collectCells(rows: string[][], layout: Layout): TableCells {
     }
   }
   const body = { rows, headings, rowIndexes };
-  return { ...collectLayoutCells(body, layout), unreadableCells };
+  const cells = collectLayoutCells(body, layout);
+  const series = cells.series.filter(({ valueCells }) => valueCells.length > 0);
+  return { ...cells, series, unreadableCells };
 }
