@@ -33,7 +33,7 @@ export function PlanLinks({ goal }: { goal: Goal }): ReactNode {
       />
       <ListRow
         title="Add goal"
-        tag={isPro ? undefined : 'Pro'}
+        tag={isPro ? undefined : 'PRO'}
         subtitle="Save for something else too"
         leading={<IconBadge icon="flag-plus-outline" tone="amber" />}
         hasChevron

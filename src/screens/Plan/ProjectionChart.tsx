@@ -48,7 +48,8 @@ export function ProjectionChart({
       style={styles.chart}>
       <Text
         variant="caption"
-        color="textSecondary"
+        // On the right it lies over the tinted area, which lowers its contrast.
+        color={targetLabelAlign === 'right' ? 'textPrimary' : 'textSecondary'}
         align={targetLabelAlign}
         style={[
           styles.targetLabel,

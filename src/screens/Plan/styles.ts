@@ -39,7 +39,7 @@ export const styles = StyleSheet.create({
   amountText: { flexShrink: 1 },
   chart: { marginTop: spacing.sm },
   canvas: { height: CHART_HEIGHT },
-  targetLabel: { zIndex: 1 },
+  targetLabel: { zIndex: 1, paddingRight: spacing.md },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',

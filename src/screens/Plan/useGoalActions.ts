@@ -51,7 +51,7 @@ export function useGoalActions(selectedGoal: Goal): GoalActions {
           value: 'add',
           label: 'Add goal',
           icon: 'plus',
-          tag: isPro ? undefined : 'Pro',
+          tag: isPro ? undefined : 'PRO',
         },
       ],
     });
