@@ -87,6 +87,19 @@ test('privacy mode hides every amount', async () => {
   expect(screen.queryByLabelText(/£/)).toBeNull();
 });
 
+test('privacy mode empties the bars', async () => {
+  await renderAllowances({
+    settings: { privacyMode: true },
+    seed: createAllowanceSeed(({ isaId }) => [
+      { holdingId: isaId, amountPence: 10_000_00 },
+    ]),
+  });
+
+  expect(
+    screen.getByRole('progressbar', { name: 'ISA allowance hidden' }),
+  ).toHaveAccessibilityValue({ now: 0 });
+});
+
 describe('the contribution form', () => {
   test('warns before the ISA limit is passed', async () => {
     await renderAllowances();

@@ -55,13 +55,15 @@ export function AllowanceCard({
   children,
 }: AllowanceCardProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const { formatPounds, formatExact } = useFormatter();
+  const { formatPounds, formatExact, isMasked } = useFormatter();
   const { title, icon, tone, excessAdvice } = APPEARANCES[kind];
   const { limitPence, usedPence, remainingPence, excessPence } = allowance;
   const allowanceName = `${ALLOWANCE_NAMES[kind]} allowance`;
   // Whole pounds are rounded so that paying what is shown never passes the limit.
   const remainingText = formatPounds(remainingPence - (remainingPence % 100));
   const usedText = formatPounds(roundUpToPound(usedPence));
+  // The limits are public, so the bar's length would disclose the amount.
+  const usedFraction = isMasked ? 0 : usedPence / Math.max(1, limitPence);
 
   return (
     <Card style={styles.card}>
@@ -82,9 +84,9 @@ export function AllowanceCard({
         </View>
       </View>
       <ProgressBar
-        fraction={usedPence / Math.max(1, limitPence)}
+        fraction={usedFraction}
         tone={excessPence > 0 ? 'red' : tone}
-        accessibilityLabel={`${allowanceName} used`}
+        accessibilityLabel={`${allowanceName} ${isMasked ? 'hidden' : 'used'}`}
       />
       <View accessible style={styles.cardLine}>
         <Text variant="caption" color="textSecondary">

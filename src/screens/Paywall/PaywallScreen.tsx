@@ -11,6 +11,8 @@ import { Text } from '../../components/Text/Text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useStyles } from '../../hooks/useStyles';
+import { useAppDispatch } from '../../store/hooks';
+import { setToast } from '../../store/slices/toastSlice';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchaseActions } from './PurchaseActions';
 import { themedStyles } from './styles';
@@ -18,11 +20,17 @@ import { themedStyles } from './styles';
 export function PaywallScreen(): ReactNode {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const isPro = useIsPro();
   // A widget that has not refreshed yet can open the paywall for a Pro user.
   const [wasOpenedWithPro] = useState(isPro);
   const closePaywall = (): void => navigation.goBack();
+
+  // A toast from the previous screen would cover the purchase button.
+  useEffect(() => {
+    dispatch(setToast(null));
+  }, [dispatch]);
 
   useEffect(() => {
     if (isPro && !wasOpenedWithPro) {
