@@ -61,6 +61,16 @@ test('using the suggested monthly amount makes it 9 in 10', async () => {
   await expectChance('90%');
 });
 
+test('Undo restores the previous monthly amount', async () => {
+  await renderMonteCarlo();
+  await findChanceText();
+  await pressButton('Use this monthly amount');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/^Saving £1,000 a month/)).toBeVisible();
+});
+
 test('cautious investing lowers the chance of a goal that needs luck', async () => {
   await renderMonteCarlo();
   const balancedPct = parseInt(await findChanceText(), 10);

@@ -8,23 +8,22 @@ import {
 } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ChartAxis } from '../../components/ChartAxis/ChartAxis';
 import { ChartCursor } from '../../components/ChartCursor/ChartCursor';
+import { ScrubArea } from '../../components/ScrubArea/ScrubArea';
 import { Text } from '../../components/Text/Text';
 import type { PercentileBand } from '../../domain/monteCarlo';
 import { useChartScrub } from '../../hooks/useChartScrub';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { applyOpacity, getToneColors } from '../../styles/tones';
 import { createFanGeometry } from './fanChartGeometry';
 import { listPercentileSeries } from './percentileSeries';
-import { FAN_HEIGHT, themedStyles } from './styles';
+import { REFERENCE_LABEL_HEIGHT, styles } from './styles';
 
-const REFERENCE_LABEL_HEIGHT = 18;
+const FAN_HEIGHT = 150;
 
 export interface FanChartProps {
   bands: PercentileBand[];
@@ -45,7 +44,6 @@ function FanChartView({
   stopIndex,
   onScrub,
 }: FanChartProps): ReactNode {
-  const styles = useStyles(themedStyles);
   const theme = useTheme();
   const { formatCompact } = useFormatter();
   const { width, onLayout } = useLayoutWidth();
@@ -70,8 +68,8 @@ function FanChartView({
           end: vec(stopX, FAN_HEIGHT),
           labelPosition:
             stopX < width / 2
-              ? { top: 0, left: stopX + 5 }
-              : { top: 0, right: width - stopX + 5 },
+              ? { top: -REFERENCE_LABEL_HEIGHT, left: stopX }
+              : { top: -REFERENCE_LABEL_HEIGHT, right: width - stopX },
         }
       : {
           label: `Target ${formatCompact(targetPence)}`,
@@ -84,66 +82,66 @@ function FanChartView({
         };
 
   return (
-    <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={`Range of outcomes from ${axisValues[0]} to ${axisValues.at(-1)}, in poor, middling and good markets`}
-          style={styles.fan}
-          onLayout={onLayout}>
-          {width > 0 && (
-            <>
-              <Canvas style={styles.canvas}>
-                <Path path={area}>
-                  <LinearGradient
-                    start={vec(0, 0)}
-                    end={vec(0, FAN_HEIGHT / 3)}
-                    colors={[
-                      applyOpacity(tint, 0.02),
-                      applyOpacity(tint, 0.18),
-                    ]}
-                  />
-                </Path>
-                <Line
-                  p1={reference.start}
-                  p2={reference.end}
-                  color={theme.colors.textSecondary}
-                  strokeWidth={1}>
-                  <DashPathEffect intervals={[3, 3]} />
-                </Line>
-                {listPercentileSeries(theme).map(
-                  ({ key, color, strokeWidth }) => (
-                    <Path
-                      key={key}
-                      path={lines[key]}
-                      color={color}
-                      style="stroke"
-                      strokeCap="round"
-                      strokeJoin="round"
-                      strokeWidth={strokeWidth}
-                    />
-                  ),
-                )}
-                <ChartCursor
-                  activeIndex={activeIndex}
-                  xPositions={xPositions}
-                  top={0}
-                  height={FAN_HEIGHT}
-                  color={theme.colors.textPrimary}
+    <View style={targetPence === undefined && styles.labelRow}>
+      <ScrubArea
+        gesture={gesture}
+        accessibilityLabel={`Range of outcomes from ${axisValues[0]} to ${axisValues.at(-1)}, in poor, middling and good markets`}
+        height={FAN_HEIGHT}
+        onLayout={onLayout}>
+        {width > 0 && (
+          <>
+            <Canvas style={styles.canvas}>
+              <Line
+                p1={vec(0, toY(0))}
+                p2={vec(width, toY(0))}
+                color={theme.colors.separator}
+                strokeWidth={1}
+              />
+              <Path path={area}>
+                <LinearGradient
+                  start={vec(0, 0)}
+                  end={vec(0, FAN_HEIGHT / 3)}
+                  colors={[applyOpacity(tint, 0.02), applyOpacity(tint, 0.18)]}
                 />
-              </Canvas>
-              <Text
-                variant="tag"
-                color="textSecondary"
-                maxFontSizeMultiplier={1.1}
-                style={[styles.referenceLabel, reference.labelPosition]}>
-                {reference.label}
-              </Text>
-            </>
-          )}
-        </View>
-      </GestureDetector>
+              </Path>
+              <Line
+                p1={reference.start}
+                p2={reference.end}
+                color={theme.colors.textSecondary}
+                strokeWidth={1}>
+                <DashPathEffect intervals={[3, 3]} />
+              </Line>
+              {listPercentileSeries(theme).map(
+                ({ key, color, strokeWidth }) => (
+                  <Path
+                    key={key}
+                    path={lines[key]}
+                    color={color}
+                    style="stroke"
+                    strokeCap="round"
+                    strokeJoin="round"
+                    strokeWidth={strokeWidth}
+                  />
+                ),
+              )}
+              <ChartCursor
+                activeIndex={activeIndex}
+                xPositions={xPositions}
+                top={0}
+                height={FAN_HEIGHT}
+                color={theme.colors.textPrimary}
+              />
+            </Canvas>
+            <Text
+              variant="tag"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.1}
+              style={[styles.referenceLabel, reference.labelPosition]}>
+              {reference.label}
+            </Text>
+          </>
+        )}
+      </ScrubArea>
       <ChartAxis
         values={axisValues}
         xPositions={xPositions}
@@ -151,7 +149,7 @@ function FanChartView({
           targetPence === undefined ? 10 : getYearInterval(bands.length)
         }
       />
-    </>
+    </View>
   );
 }
 

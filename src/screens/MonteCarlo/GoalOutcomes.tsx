@@ -15,6 +15,7 @@ import { useOperation } from '../../hooks/useOperation';
 import { useSimulation } from '../../hooks/useSimulation';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { setGoalAmounts } from '../../operations/goalOperations';
 import { formatMonthAndYear } from '../../utils/formatDate';
 import { formatNeededPounds } from '../../utils/formatGoal';
@@ -31,7 +32,8 @@ interface GoalResultsProps {
 function GoalConfidence({ plan, simulation }: GoalResultsProps): ReactNode {
   const { formatPounds } = useFormatter();
   const { showSaveErrorToast } = useToast();
-  const { mutate } = useOperation(setGoalAmounts);
+  const showUndoToast = useUndoToast();
+  const { mutateAsync } = useOperation(setGoalAmounts);
   const monthlyPence = roundUpToPound(simulation.confidentMonthlyPence);
 
   if (simulation.successRate >= TARGET_SUCCESS_RATE) {
@@ -46,14 +48,19 @@ function GoalConfidence({ plan, simulation }: GoalResultsProps): ReactNode {
       />
     );
   }
+
+  async function applyMonthlyAmount(): Promise<void> {
+    const { id: goalId, chosenMonthlyPence } = plan.goal;
+    await mutateAsync({ goalId, chosenMonthlyPence: monthlyPence });
+    showUndoToast('Plan updated', {
+      undo: context => setGoalAmounts(context, { goalId, chosenMonthlyPence }),
+    });
+  }
+
   const action = {
     label: 'Use',
     accessibilityLabel: 'Use this monthly amount',
-    onPress: () =>
-      mutate(
-        { goalId: plan.goal.id, chosenMonthlyPence: monthlyPence },
-        { onError: showSaveErrorToast },
-      ),
+    onPress: () => applyMonthlyAmount().catch(showSaveErrorToast),
   };
   return (
     <ConfidenceCard

@@ -5,11 +5,10 @@ import { ChartLegend } from '../../components/ChartLegend/ChartLegend';
 import { Text } from '../../components/Text/Text';
 import type { PercentileBand } from '../../domain/monteCarlo';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { FanChart, type FanChartProps } from './FanChart';
 import { listPercentileSeries } from './percentileSeries';
-import { themedStyles } from './styles';
+import { styles } from './styles';
 
 interface OutcomeRangeProps extends Omit<FanChartProps, 'onScrub'> {
   /** The band whose figures are shown while the chart is not being scrubbed. */
@@ -23,7 +22,6 @@ export function OutcomeRange({
   describeBand,
   ...chartProps
 }: OutcomeRangeProps): ReactNode {
-  const styles = useStyles(themedStyles);
   const theme = useTheme();
   const { formatCompact } = useFormatter();
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);

@@ -1,10 +1,11 @@
-import { createThemedStyles } from '../../styles/createThemedStyles';
+import { StyleSheet } from 'react-native';
+
 import { spacing } from '../../styles/tokens';
 
-export const FAN_HEIGHT = 150;
+export const REFERENCE_LABEL_HEIGHT = 18;
 
-export const themedStyles = createThemedStyles(() => ({
-  fan: { height: FAN_HEIGHT, marginBottom: spacing.xs },
+export const styles = StyleSheet.create({
+  labelRow: { paddingTop: REFERENCE_LABEL_HEIGHT - spacing.xs },
   canvas: { flex: 1, pointerEvents: 'none' },
   referenceLabel: { position: 'absolute', pointerEvents: 'none' },
   readout: { gap: spacing.xs, marginTop: spacing.xs },
@@ -15,4 +16,4 @@ export const themedStyles = createThemedStyles(() => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-}));
+});

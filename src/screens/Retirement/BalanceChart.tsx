@@ -8,12 +8,11 @@ import {
   vec,
 } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ChartAxis } from '../../components/ChartAxis/ChartAxis';
 import { ChartCursor } from '../../components/ChartCursor/ChartCursor';
 import { ChartLegend } from '../../components/ChartLegend/ChartLegend';
+import { ScrubArea } from '../../components/ScrubArea/ScrubArea';
 import { Text } from '../../components/Text/Text';
 import type { Formatter } from '../../domain/formatter';
 import type { RetirementProjection } from '../../domain/retirement';
@@ -113,60 +112,55 @@ function BalanceChartView({
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={describeBalances(projection, milestones, formatter)}
-          style={{ height }}
-          onLayout={onLayout}>
-          {width > 0 && (
-            <>
-              <Canvas style={styles.canvas}>
-                <Group>
-                  <CornerPathEffect r={1.5} />
-                  {series.map(({ label, path, color }) => (
-                    <Path key={label} path={path} color={color} />
-                  ))}
-                </Group>
-                {markers.map(({ kind, x, y }) => (
-                  <Line
-                    key={kind}
-                    p1={vec(x, y + 2)}
-                    p2={vec(x, height - SHORTFALL_STRIP_HEIGHT)}
-                    color={
-                      kind === 'stop'
-                        ? colors.textPrimary
-                        : colors.textSecondary
-                    }
-                    strokeWidth={kind === 'stop' ? 1.25 : 1}>
-                    <DashPathEffect
-                      intervals={kind === 'stop' ? [3, 3] : [1, 3]}
-                    />
-                  </Line>
+      <ScrubArea
+        gesture={gesture}
+        accessibilityLabel={describeBalances(projection, milestones, formatter)}
+        height={height}
+        onLayout={onLayout}>
+        {width > 0 && (
+          <>
+            <Canvas style={styles.canvas}>
+              <Group>
+                <CornerPathEffect r={1.5} />
+                {series.map(({ label, path, color }) => (
+                  <Path key={label} path={path} color={color} />
                 ))}
-                <ChartCursor
-                  activeIndex={activeIndex}
-                  xPositions={xPositions}
-                  top={top}
-                  height={BARS_HEIGHT}
-                  color={colors.textPrimary}
-                />
-              </Canvas>
-              {markers.map(({ kind, age, label, labelPosition }) => (
-                <Text
+              </Group>
+              {markers.map(({ kind, x, y }) => (
+                <Line
                   key={kind}
-                  variant="tag"
-                  color={kind === 'stop' ? 'textPrimary' : 'textSecondary'}
-                  maxFontSizeMultiplier={1.1}
-                  style={[styles.markerLabel, labelPosition]}>
-                  {label} · {age}
-                </Text>
+                  p1={vec(x, y + 2)}
+                  p2={vec(x, height - SHORTFALL_STRIP_HEIGHT)}
+                  color={
+                    kind === 'stop' ? colors.textPrimary : colors.textSecondary
+                  }
+                  strokeWidth={kind === 'stop' ? 1.25 : 1}>
+                  <DashPathEffect
+                    intervals={kind === 'stop' ? [3, 3] : [1, 3]}
+                  />
+                </Line>
               ))}
-            </>
-          )}
-        </View>
-      </GestureDetector>
+              <ChartCursor
+                activeIndex={activeIndex}
+                xPositions={xPositions}
+                top={top}
+                height={BARS_HEIGHT}
+                color={colors.textPrimary}
+              />
+            </Canvas>
+            {markers.map(({ kind, age, label, labelPosition }) => (
+              <Text
+                key={kind}
+                variant="tag"
+                color={kind === 'stop' ? 'textPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.1}
+                style={[styles.markerLabel, labelPosition]}>
+                {label} · {age}
+              </Text>
+            ))}
+          </>
+        )}
+      </ScrubArea>
       <ChartAxis
         values={balances.map(({ age }) => age)}
         xPositions={xPositions}

@@ -13,6 +13,7 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     minHeight: typography.display.lineHeight,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.md,
   },
