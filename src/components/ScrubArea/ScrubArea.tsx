@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
-import { type ComposedGesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  GestureDetector,
+} from 'react-native-gesture-handler';
 
 interface ScrubAreaProps {
   /** From `useChartScrub`. */
@@ -13,10 +16,21 @@ interface ScrubAreaProps {
 }
 
 /** The touch surface of a chart, which a screen reader treats as one image. */
-export function ScrubArea({ gesture, accessibilityLabel, height, onLayout, children }: ScrubAreaProps): ReactNode {
+export function ScrubArea({
+  gesture,
+  accessibilityLabel,
+  height,
+  onLayout,
+  children,
+}: ScrubAreaProps): ReactNode {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={accessibilityLabel} style={{ height }} onLayout={onLayout}>
+      <View
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        style={{ height }}
+        onLayout={onLayout}>
         {children}
       </View>
     </GestureDetector>
