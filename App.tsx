@@ -5,7 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { DialogProvider } from './src/components/Dialog/DialogProvider';
 import { ThemeProvider } from './src/components/ThemeProvider/ThemeProvider';
 import { createQueryClient } from './src/config/queryClient';
 import { toCalendarDate } from './src/domain/calendarDate';
@@ -28,9 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <DialogProvider>
-                    <AppRoot />
-                  </DialogProvider>
+                  <AppRoot />
                 </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

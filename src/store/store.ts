@@ -5,6 +5,7 @@ import { calendarSlice } from './slices/calendarSlice';
 import { entitlementSlice } from './slices/entitlementSlice';
 import { lockSlice } from './slices/lockSlice';
 import { navigationSlice } from './slices/navigationSlice';
+import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { setToast, toastSlice } from './slices/toastSlice';
 
@@ -13,6 +14,7 @@ const rootReducer = combineSlices(
   entitlementSlice,
   lockSlice,
   navigationSlice,
+  sessionSlice,
   settingsSlice,
   toastSlice,
 );
