@@ -3,4 +3,4 @@ export { AllowancesScreen } from '../screens/Allowances/AllowancesScreen';
 export { HoldingsScreen } from '../screens/Holdings/HoldingsScreen';
 export { HomeScreen } from '../screens/Home/HomeScreen';
 export { PlanScreen } from '../screens/Plan/PlanScreen';
-export const SettingsScreen = (): null => null;
+export { SettingsScreen } from '../screens/Settings/SettingsScreen';
