@@ -4,10 +4,9 @@ import { createTestContext } from '../../__tests__/support/createTestContext';
 import {
   addTestHolding,
   createContextWithGoal,
-  importCsv,
-  planCsv,
   readNetWorthByDate,
 } from '../../__tests__/support/csvFixtures';
+import { importCsv, planCsv } from '../../dev/importCsv';
 import { insertRows } from '../db/bulkRows';
 import { listHoldings } from '../db/holdingRepository';
 import { recurringContributions } from '../db/schema';

@@ -3,10 +3,9 @@ import fc from 'fast-check';
 import {
   addTestHolding,
   createContextWithGoal,
-  importCsv,
-  planCsv,
   readNetWorthByDate,
 } from '../../__tests__/support/csvFixtures';
+import { importCsv, planCsv } from '../../dev/importCsv';
 import { listAllEntries } from '../db/csvQueries';
 import { listHoldings } from '../db/holdingRepository';
 import { projectNetWorthHistory } from '../domain/import/importPlan';
