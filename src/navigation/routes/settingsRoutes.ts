@@ -1,4 +1,10 @@
 import type { AllowanceLimitKind } from '../../domain/settings/allowanceSettings';
+import { AboutScreen } from '../../screens/About/AboutScreen';
+import { LicencesScreen } from '../../screens/About/LicencesScreen';
+import { BackupScreen } from '../../screens/Backup/BackupScreen';
+import { CreateBackupScreen } from '../../screens/Backup/CreateBackupScreen';
+import { RestoreBackupScreen } from '../../screens/Backup/RestoreBackupScreen';
+import { DeleteDataScreen } from '../../screens/DeleteData/DeleteDataScreen';
 import { AllowanceLimitFormScreen } from '../../screens/SettingForms/AllowanceLimitFormScreen';
 import { BirthDateFormScreen } from '../../screens/SettingForms/BirthDateFormScreen';
 import { GrowthRateFormScreen } from '../../screens/SettingForms/GrowthRateFormScreen';
@@ -29,4 +35,10 @@ export const settingsRoutes: RouteTable<SettingsParamList> = {
     component: PensionAccessAgeFormScreen,
     presentation: 'sheet',
   },
+  Backup: { component: BackupScreen, presentation: 'card' },
+  CreateBackup: { component: CreateBackupScreen, presentation: 'sheet' },
+  RestoreBackup: { component: RestoreBackupScreen, presentation: 'sheet' },
+  DeleteData: { component: DeleteDataScreen, presentation: 'sheet' },
+  About: { component: AboutScreen, presentation: 'card' },
+  Licences: { component: LicencesScreen, presentation: 'card' },
 };
