@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { BrandGradient } from '../../components/BrandGradient/BrandGradient';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
+import {
+  type Feature,
+  FeatureList,
+} from '../../components/FeatureList/FeatureList';
 import { Heading } from '../../components/Heading/Heading';
 import { Icon } from '../../components/Icon/Icon';
-import { IconBadge } from '../../components/IconBadge/IconBadge';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
 import { ScrollScreen } from '../../components/Screen/ScrollScreen';
 import { Text } from '../../components/Text/Text';
@@ -16,6 +18,27 @@ import { useEntitlementStatus } from '../../hooks/useIsPro';
 import { useStyles } from '../../hooks/useStyles';
 import { Countdown, TaxYearRing } from './Countdown';
 import { themedStyles } from './styles';
+
+const FEATURES: Feature[] = [
+  {
+    icon: 'sprout-outline',
+    tone: 'green',
+    title: 'See what’s left in your ISA',
+    subtitle: 'Lifetime and flexible ISAs too',
+  },
+  {
+    icon: 'beach',
+    tone: 'violet',
+    title: 'Stay within your pension limit',
+    subtitle: 'With tax relief and carry forward',
+  },
+  {
+    icon: 'bell-ring-outline',
+    tone: 'amber',
+    title: 'Never miss 5 April',
+    subtitle: 'Reminders while there’s some left',
+  },
+];
 
 export function AllowancesUpsell(): ReactNode {
   const styles = useStyles(themedStyles);
@@ -39,21 +62,7 @@ export function AllowancesUpsell(): ReactNode {
             Make the most of your tax-free allowances
           </Text>
         </View>
-        <ListRow
-          leading={<IconBadge icon="sprout-outline" tone="green" />}
-          title="See what’s left in your ISA"
-          subtitle="Lifetime and flexible ISAs too"
-        />
-        <ListRow
-          leading={<IconBadge icon="beach" tone="violet" />}
-          title="Stay within your pension limit"
-          subtitle="With tax relief and carry forward"
-        />
-        <ListRow
-          leading={<IconBadge icon="bell-ring-outline" tone="amber" />}
-          title="Never miss 5 April"
-          subtitle="Reminders while there’s some left"
-        />
+        <FeatureList features={FEATURES} />
         <View style={styles.upsellFooter}>
           <Button
             label={isPending ? 'Waiting for approval' : 'Unlock with Pro'}

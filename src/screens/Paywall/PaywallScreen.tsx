@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { BrandGradient } from '../../components/BrandGradient/BrandGradient';
 import { BrandMark } from '../../components/BrandMark/BrandMark';
 import { Button } from '../../components/Button/Button';
+import { FeatureList } from '../../components/FeatureList/FeatureList';
 import { StickyFooter } from '../../components/Form/StickyFooter';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Text } from '../../components/Text/Text';
@@ -13,7 +14,7 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { useStyles } from '../../hooks/useStyles';
 import { useAppDispatch } from '../../store/hooks';
 import { setToast } from '../../store/slices/toastSlice';
-import { ProFeatureList } from './ProFeatureList';
+import { PRO_FEATURES } from './proFeatures';
 import { PurchaseActions } from './PurchaseActions';
 import { themedStyles } from './styles';
 
@@ -71,7 +72,9 @@ export function PaywallScreen(): ReactNode {
               : 'Pay once and it’s yours for good.'}
           </Text>
         </View>
-        <ProFeatureList />
+        <View style={styles.features}>
+          <FeatureList features={PRO_FEATURES} />
+        </View>
         {/* A fixed footer with a notice would cover the screen at this size. */}
         {isLargeText && <StickyFooter>{actions}</StickyFooter>}
       </ScrollView>
