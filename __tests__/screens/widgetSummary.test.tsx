@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { WIDGET_SUMMARY_KEY } from '../../src/config/sharedStorage';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { openSettingsRow, pressButton } from '../support/privacyFlows';
 import { renderApp } from '../support/renderApp';
 
 /** £10,000 towards £100,000 in 120 months, which needs £542.30 a month. */
@@ -12,8 +13,7 @@ const getSummary = app => JSON.parse(app.widgetPublisher.summaryJson);
 const waitForSummary = (app, expectedFields) =>
   waitFor(() => expect(getSummary(app)).toMatchObject(expectedFields));
 
-const hideAmounts = async () =>
-  fireEvent.press(await screen.findByRole('button', { name: 'Hide amounts' }));
+const hideAmounts = () => pressButton('Hide amounts');
 
 test('the app publishes its figures at launch', async () => {
   const app = await renderApp({ seed });
@@ -94,6 +94,39 @@ test('a launch with no goal clears an earlier summary', async () => {
   });
 
   await waitFor(() => expect(app.widgetPublisher.summaryJson).toBeNull());
+});
+
+describe('Delete all data', () => {
+  async function deleteAllData(settings) {
+    const app = await renderApp({ seed, settings });
+    await waitForSummary(app, { version: 1 });
+    await openSettingsRow('Delete all data');
+    fireEvent.changeText(
+      await screen.findByLabelText('Type DELETE to confirm'),
+      'DELETE',
+    );
+    await pressButton('Delete everything');
+    await screen.findByText('House deposit');
+    return app;
+  }
+
+  test('clears the widgets and the watch', async () => {
+    const app = await deleteAllData();
+
+    expect(app.widgetPublisher.summaryJson).toBeNull();
+  });
+
+  test('clears the summary in key-value storage', async () => {
+    const app = await deleteAllData();
+
+    expect(await app.keyValueStorage.getItem(WIDGET_SUMMARY_KEY)).toBeNull();
+  });
+
+  test('publishes no amount as it turns off privacy mode', async () => {
+    const app = await deleteAllData({ privacyMode: true });
+
+    expect(app.widgetPublisher.history.join()).not.toContain('£');
+  });
 });
 
 describe('when publishing fails', () => {
