@@ -139,7 +139,8 @@ function* meetsTargetSuccessRate(
   for (const year of createSchedule(inputs)) {
     yield;
     paths.advance(year);
-    if (paths.calculateSuccessRate() < TARGET_SUCCESS_RATE) {
+    const isRetired = year.age >= inputs.stopAge;
+    if (isRetired && paths.calculateSuccessRate() < TARGET_SUCCESS_RATE) {
       return false;
     }
   }
