@@ -123,21 +123,23 @@ function hasOnlyBalanceColumn(columns: ColumnProfile[]): boolean {
   );
 }
 
-/** Distinguishes a column of holding names from a column of notes. */
+/** Distinguishes a column of holding names from a column of notes or gaps. */
 function hasRowPerValue(
   dates: string[],
   columns: ColumnProfile[],
-  { heading, textCount, distinctTextCount }: ColumnProfile,
+  { heading, amountCount, textCount, distinctTextCount }: ColumnProfile,
 ): boolean {
   const hasRepeatedNamesWithBalance =
     distinctTextCount <= textCount / 2 &&
     !isNoteHeading(heading.text) &&
     hasOnlyBalanceColumn(columns);
+  // A column of "n/a" with a few amounts is a holding, whatever repeats.
+  const hasNamesOnly =
+    amountCount === 0 &&
+    (hasRepeatedDates(dates) || hasRepeatedNamesWithBalance);
   return (
     textCount > dates.length / 2 &&
-    (isNameHeading(heading.text) ||
-      hasRepeatedDates(dates) ||
-      hasRepeatedNamesWithBalance)
+    (isNameHeading(heading.text) || hasNamesOnly)
   );
 }
 

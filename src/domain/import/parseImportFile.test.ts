@@ -80,6 +80,11 @@ describe('layouts', () => {
     ]);
   });
 
+  test('reads a holding whose cells are mostly "n/a"', () => {
+    const csv = 'Date,Saver\nMar-25,10\nApr-25,n/a\nApr-25,n/a';
+    expect(listNames(csv)).toEqual(['Saver']);
+  });
+
   test('reads every date month first when one date proves it', () => {
     const { balances } = preview('Date,Saver\n3/4/2025,1\n3/31/2025,2');
     expect(balances.map(({ date }) => date)).toEqual([
