@@ -36,6 +36,10 @@ function createPurchaseState(mode: BillingMode, text: string): ScreenState {
   };
 }
 
+function openSettings(page: Page) {
+  return page.getByRole('tab', { name: 'Settings' }).click();
+}
+
 async function openCarryForward(page: Page) {
   await pressButton(page, /^Carry forward/);
   await page.getByLabel('Paid in during 2023/24').waitFor();
@@ -191,6 +195,31 @@ export const screenStates: ScreenState[] = [
     ...PAYWALL,
     isPro: true,
     steps: waitForText('Done'),
+  },
+  { name: 'banner-pro', scenario: 'pro', width: 360, steps: openSettings },
+  {
+    name: 'banner-pending',
+    ...PAYWALL,
+    width: 320,
+    async steps(page) {
+      await driveFakes(page, fakes => (fakes.billing.mode = 'pending'));
+      await pressButton(page, 'Unlock for £14.99');
+      await pressButton(page, 'Close');
+      await openSettings(page);
+    },
+  },
+  {
+    name: 'settings-reminder-refused',
+    scenario: 'saver',
+    height: 1400,
+    settings: { isMonthlyReminderEnabled: true },
+    async steps(page) {
+      await driveFakes(page, ({ notifications }) => {
+        notifications.permission = 'denied';
+      });
+      await openSettings(page);
+      await waitForText('Notifications are off')(page);
+    },
   },
   createPurchaseState('success', 'Farthing Pro is unlocked'),
   createPurchaseState('cancel', 'You haven’t been charged'),

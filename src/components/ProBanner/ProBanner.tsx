@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EntitlementStatus } from '../../domain/entitlement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useEntitlementStatus } from '../../hooks/useIsPro';
 import { BrandGradient } from '../BrandGradient/BrandGradient';
 import { BrandMark } from '../BrandMark/BrandMark';
@@ -20,12 +21,13 @@ const CAPTIONS: Record<EntitlementStatus, string> = {
 export function ProBanner(): ReactNode {
   const navigation = useNavigation();
   const status = useEntitlementStatus();
+  const isLargeText = useIsLargeText();
   const openPaywall = (): void => navigation.navigate('Paywall');
 
   return (
     <View style={styles.banner}>
       <BrandGradient />
-      <View style={styles.summary}>
+      <View style={[styles.summary, isLargeText && styles.fullWidth]}>
         <BrandMark size={32} />
         <View style={styles.text}>
           <Text variant="subheading">Farthing Pro</Text>

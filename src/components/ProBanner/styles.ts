@@ -17,10 +17,12 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   summary: {
-    flexShrink: 1,
+    flexGrow: 1,
+    flexBasis: 146,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ const NOTICES: Record<BillingOutcome, NoticeContent | null> = {
   pending: {
     icon: 'clock-outline',
     title: 'Waiting for approval',
-    message: 'Pro unlocks by itself once the store confirms your payment.',
+    message: 'Pro unlocks by itself once it’s approved.',
   },
   notPurchased: {
     title: 'No purchase to restore',
@@ -25,7 +25,7 @@ const NOTICES: Record<BillingOutcome, NoticeContent | null> = {
   },
   refunded: {
     title: 'Your purchase was refunded',
-    message: 'Nothing has been deleted. Unlock Pro again to carry on.',
+    message: 'None of your records have been deleted.',
   },
   unavailable: {
     kind: 'error',
