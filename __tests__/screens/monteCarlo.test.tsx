@@ -1,10 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  openPlan,
-  pressButton,
-  renderSaverOnPlan,
-} from '../support/retirementFlows';
+import { pressButton } from '../support/pressButton';
+import { openPlan, renderSaverOnPlan } from '../support/retirementFlows';
 
 const SIMULATION_WAIT = { timeout: 20_000 };
 

@@ -6,11 +6,8 @@ import {
 } from '@testing-library/react-native';
 
 import { pickDate } from '../support/pickDate';
-import {
-  openPlan,
-  pressButton,
-  renderSaverOnPlan,
-} from '../support/retirementFlows';
+import { pressButton } from '../support/pressButton';
+import { openPlan, renderSaverOnPlan } from '../support/retirementFlows';
 
 const SPENDING_LABEL = 'Spending a year in retirement';
 const LOCKED_PENSION_SAVER = {

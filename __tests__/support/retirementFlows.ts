@@ -14,10 +14,6 @@ const DEFAULT_SAVER = {
   privacyMode: false,
 };
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function openPlan() {
   await userEvent.press(await screen.findByLabelText(/^Plan/));
 }
