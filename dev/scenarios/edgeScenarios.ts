@@ -65,11 +65,23 @@ export const NEGATIVE_SCENARIO: Scenario = {
   ],
 };
 
+const LONGEST_MORTGAGE_NAME = createLongestName(
+  'Interest-only mortgage on the estate',
+);
+
 /** The net worth and the largest holding are both £99,999,999. */
 export const EXTREME_SCENARIO: Scenario = {
   isPro: true,
   historyDayCount: 400,
   age: 45,
+  recurringContributions: [
+    {
+      holdingName: LONGEST_MORTGAGE_NAME,
+      amountPence: 1_234_567_89,
+      dayOfMonth: 31,
+      isDue: true,
+    },
+  ],
   goals: [
     {
       ...RETIREMENT_GOAL,
@@ -103,7 +115,7 @@ export const EXTREME_SCENARIO: Scenario = {
       trend: TRENDS.share,
     },
     {
-      name: createLongestName('Interest-only mortgage on the estate'),
+      name: LONGEST_MORTGAGE_NAME,
       category: 'mortgage',
       countsTowardGoal: false,
       valuePence: 18_000_000_00,

@@ -149,6 +149,24 @@ export const SAVER_SCENARIO: Scenario = {
 export const PRO_SCENARIO: Scenario = {
   ...SAVER_SCENARIO,
   isPro: true,
+  recurringContributions: [
+    { holdingName: 'Global tracker', amountPence: 500_00, dayOfMonth: 4 },
+    { holdingName: 'Mortgage', amountPence: 1_050_00, dayOfMonth: 1 },
+    {
+      holdingName: 'Work pension',
+      amountPence: 620_00,
+      dayOfMonth: 26,
+      paymentSource: 'salary',
+    },
+    {
+      holdingName: 'Work pension',
+      amountPence: 310_00,
+      dayOfMonth: 26,
+      paymentSource: 'employer',
+      isDue: true,
+    },
+    { holdingName: 'Bitcoin', amountPence: 25_00, dayOfMonth: 8, isDue: true },
+  ],
   goals: [
     RETIREMENT_GOAL,
     {

@@ -8,6 +8,7 @@ export interface Scenario {
   goals: GoalPlan[];
   holdings: HoldingPlan[];
   transfers?: TransferPlan[];
+  recurringContributions?: RecurringPlan[];
   historyDayCount: number;
   /** By default the app was opened on weekdays only. */
   hasWeekendSnapshots?: boolean;
@@ -64,4 +65,13 @@ export interface HoldingPlan {
 export interface TransferPlan extends PaymentPlan {
   fromName: string;
   toName: string;
+}
+
+export interface RecurringPlan {
+  holdingName: string;
+  amountPence: number;
+  dayOfMonth: number;
+  paymentSource?: PaymentSource;
+  /** Leaves the latest occurrence unconfirmed. */
+  isDue?: boolean;
 }

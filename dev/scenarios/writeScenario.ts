@@ -1,5 +1,5 @@
 import { insertRows } from '../../src/db/bulkRows';
-import { snapshots } from '../../src/db/schema';
+import { recurringContributions, snapshots } from '../../src/db/schema';
 import {
   addDays,
   addMonths,
@@ -7,13 +7,14 @@ import {
   getMonthEnd,
   toCalendarDate,
 } from '../../src/domain/calendarDate';
+import { calculateNextDueDate } from '../../src/domain/recurringSchedule';
 import { addGoal } from '../../src/operations/goalOperations';
 import { applyTransfer } from '../../src/operations/ledger/applyEntries';
 import { applyClosure } from '../../src/operations/ledger/applyHoldings';
 import type { LedgerSession } from '../../src/operations/ledger/ledgerSession';
 import { writeLedger } from '../../src/operations/ledger/writeLedger';
 import type { OperationContext } from '../../src/operations/operation';
-import type { Scenario } from './scenario';
+import type { RecurringPlan, Scenario } from './scenario';
 import {
   createRandom,
   generateShocks,
@@ -55,12 +56,37 @@ async function writeGoals(
   return goalIds;
 }
 
+function writeRecurringContributions(
+  { database, clock, generateId }: OperationContext,
+  plans: readonly RecurringPlan[],
+  idByName: ReadonlyMap<string, string>,
+): Promise<void> {
+  const today = toCalendarDate(clock.now());
+  const rows = plans.map(({ holdingName, isDue, ...plan }) => {
+    const startDate = addDays(isDue ? addMonths(today, -1) : today, 1);
+    return {
+      paymentSource: null,
+      ...plan,
+      id: generateId(),
+      holdingId: idByName.get(holdingName) ?? '',
+      nextDueDate: calculateNextDueDate(plan.dayOfMonth, null, startDate),
+      endDate: null,
+      isPaused: false,
+      createdAt: clock.now().toISOString(),
+    };
+  });
+  return database.transaction(executor =>
+    insertRows(executor, recurringContributions, rows),
+  );
+}
+
+/** Returns the holdings' ids by name. */
 async function writeHistory(
   session: LedgerSession,
   { holdings, transfers = [], seed = 1 }: Scenario,
   timeline: Timeline,
   goalIds: readonly string[],
-): Promise<void> {
+): Promise<Map<string, string>> {
   const random = createRandom(seed);
   const marketShocks = generateShocks(random, timeline.dayCount + 1);
   const idByName = new Map<string, string>();
@@ -86,6 +112,7 @@ async function writeHistory(
       date: timeline.getDate(daysAgo),
     });
   }
+  return idByName;
 }
 
 /** Writes the scenario's records into an empty database. */
@@ -102,6 +129,7 @@ export async function writeScenario(
   const openedDaysAgo = scenario.hasWeekendSnapshots
     ? listDaysAgo(timeline.dayCount)
     : timeline.marketDaysAgo;
+  let idByName = new Map<string, string>();
   await writeLedger(context, async session => {
     const dailySnapshots = openedDaysAgo.map(daysAgo => ({
       date: timeline.getDate(daysAgo),
@@ -109,6 +137,11 @@ export async function writeScenario(
       isBackfilled: false,
     }));
     await insertRows(session.executor, snapshots, dailySnapshots);
-    await writeHistory(session, scenario, timeline, goalIds);
+    idByName = await writeHistory(session, scenario, timeline, goalIds);
   });
+  await writeRecurringContributions(
+    context,
+    scenario.recurringContributions ?? [],
+    idByName,
+  );
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import type { CalendarDate } from '../domain/calendarDate';
 import type { Entry, EntryWithCounterpart } from '../domain/entry';
 import type { TaxTreatment } from '../domain/holding';
 import { selectRows, toSqlList } from './bulkRows';
@@ -15,6 +16,26 @@ export function listEntries(
     executor,
     entries,
     sql`WHERE holding_id = ${holdingId} ORDER BY date, sequence`,
+  );
+}
+
+/** Oldest first, from the last change of value before `date` onwards. */
+export function listEntriesAround(
+  executor: Executor,
+  holdingId: string,
+  date: CalendarDate,
+): Promise<Entry[]> {
+  const previousDate = sql`(
+    SELECT date FROM entries
+    WHERE holding_id = ${holdingId} AND date < ${date} AND NOT is_allowance_only
+    ORDER BY date DESC LIMIT 1
+  )`;
+  return selectRows(
+    executor,
+    entries,
+    sql`WHERE holding_id = ${holdingId}
+      AND date >= coalesce(${previousDate}, ${date})
+      ORDER BY date, sequence`,
   );
 }
 

@@ -1,6 +1,11 @@
 import type { CalendarDate, IsoInstant } from './calendarDate';
 import type { PaymentSource } from './entry';
 
+export type RecurringContributionDetails = Pick<
+  RecurringContribution,
+  'amountPence' | 'paymentSource' | 'dayOfMonth' | 'endDate' | 'isPaused'
+>;
+
 export interface RecurringContribution {
   id: string;
   holdingId: string;

@@ -7,6 +7,7 @@ import {
   findInsertionIndex,
   findNeighbour,
   findRecordedPrice,
+  findValueStatementIndex,
   isPayment,
   isPricedAt,
   isValueStatement,
@@ -34,7 +35,10 @@ import {
 import { calculatePositionPence, findPosition } from './replayEntries';
 
 type Payment = Pick<Entry, 'type' | 'date' | 'amountPence'>;
-type TransferFields = Pick<Entry, 'transferId' | 'counterpartTaxTreatment'>;
+/** The fields that link an entry to a transfer or a recurring contribution. */
+type LinkFields = Partial<
+  Pick<Entry, 'id' | 'transferId' | 'counterpartTaxTreatment'>
+>;
 
 export function addValuation(
   context: LedgerContext,
@@ -117,9 +121,7 @@ function insertBeforeValueStatement(
   payment: Entry,
 ): void {
   const { entries } = ledger;
-  const sameDayIndex = entries
-    .map(entry => entry.date === payment.date && isValueStatement(entry))
-    .lastIndexOf(true);
+  const sameDayIndex = findValueStatementIndex(entries, payment.date);
   if (sameDayIndex !== -1) {
     entries.splice(sameDayIndex, 0, payment);
     return;
@@ -141,7 +143,7 @@ export function addPayment(
   context: LedgerContext,
   ledger: Ledger,
   input: Omit<PaymentInput, 'holdingId'>,
-  transferFields?: TransferFields,
+  linkFields?: LinkFields,
 ): void {
   const paymentSource =
     input.type === 'contribution'
@@ -154,7 +156,7 @@ export function addPayment(
     amountPence: calculateGrossPence(paidPence, paymentSource),
     note: validateNote(input.note),
     paymentSource,
-    ...transferFields,
+    ...linkFields,
   });
   const index = findInsertionIndex(ledger, entry.date);
   if (isPricedAt(ledger, index)) {

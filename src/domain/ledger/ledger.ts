@@ -72,6 +72,16 @@ export function isValueStatement(entry: Entry): boolean {
   );
 }
 
+/** Returns the index of the last value stated on `date`, or -1. */
+export function findValueStatementIndex(
+  entries: readonly Entry[],
+  date: CalendarDate,
+): number {
+  return entries
+    .map(entry => entry.date === date && isValueStatement(entry))
+    .lastIndexOf(true);
+}
+
 /** Binary search. `records` must be ordered by date. */
 export function countOnOrBefore(
   records: readonly { date: CalendarDate }[],

@@ -64,6 +64,7 @@ const REFUSALS = {
     null,
     'Later history depends on this entry. Edit or close the holding instead',
   ],
+  notDue: [null, 'This payment is no longer due'],
   notFound: [null, 'This has already been deleted'],
 } as const satisfies Record<string, readonly [LedgerField | null, string]>;
 

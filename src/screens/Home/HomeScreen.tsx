@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../components/Screen/ScrollScreen';
 import { useHoldings, useNetWorthSummary } from '../../hooks/useHoldings';
 import { BalanceCards } from './BalanceCards';
 import { ChangeBreakdownCard } from './ChangeBreakdownCard';
+import { DuePaymentsCard } from './DuePaymentsCard';
 import { FirstHoldingCard } from './FirstHoldingCard';
 import { GoalCards } from './GoalCards';
 import { NetWorthHeader } from './NetWorthHeader';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
           <PriceNotices holdings={holdings} />
           <StaleValuesPrompt holdings={holdings} />
           <GoalCards />
+          <DuePaymentsCard />
           {hasHoldings && <ChangeBreakdownCard />}
         </ScrollScreen>
       )}

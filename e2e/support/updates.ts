@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+import { runInBackground } from './app';
+import { getButton, getTextbox, openHoldingsTab } from './holdings';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export async function openBulkUpdate(page: Page) {
+  await openHoldingsTab(page);
+  await getButton(page, 'Update all').click();
+  await page.getByRole('heading', { name: 'Update all' }).waitFor();
+}
+
+export function getValueField(page: Page, holdingName: string) {
+  return getTextbox(page, `${holdingName}, New value`);
+}
+
+export async function advanceDays(page: Page, dayCount: number) {
+  await runInBackground(page, dayCount * DAY_MS);
+}

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Resolution } from '../../domain/duePayments';
+import { useLedgerAction } from '../../hooks/useLedgerAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { resolveDuePayments } from '../../operations/recurringContributionOperations';
+import { formatResolutions } from '../../utils/formatRecurring';
+
+/**
+ * A resolved row is replaced by the next payment, whose buttons the second tap
+ * of a double tap would press. They stay disabled for this long.
+ */
+const COOLDOWN_MS = 400;
+
+interface DuePaymentResolver {
+  resolvePayments(resolutions: Resolution[]): Promise<void>;
+  isBusy: boolean;
+}
+
+export function useResolveDuePayments(): DuePaymentResolver {
+  const runLedgerAction = useLedgerAction();
+  const showUndoToast = useUndoToast();
+  const [status, setStatus] = useState<'idle' | 'saving' | 'cooldown'>('idle');
+  // State is too late for a second press that arrives before the next render.
+  const isSavingRef = useRef(false);
+
+  useEffect(() => {
+    if (status !== 'cooldown') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setStatus('idle'), COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  async function resolvePayments(resolutions: Resolution[]): Promise<void> {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    setStatus('saving');
+    await runLedgerAction(resolveDuePayments, resolutions, result =>
+      showUndoToast(formatResolutions(resolutions), result),
+    );
+    isSavingRef.current = false;
+    setStatus('cooldown');
+  }
+
+  return { resolvePayments, isBusy: status !== 'idle' };
+}
