@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
-import { FormTextField } from '../../components/Field/FormTextField';
+import { MoneyField } from '../../components/Field/MoneyField';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
 import { previewAmounts } from '../../domain/entryForms';
@@ -29,8 +29,10 @@ export function ContributionFields({
   onRemove,
 }: ContributionFieldsProps): ReactNode {
   const today = useToday();
-  const name = `rows.${holding.id}.contribution` as const;
-  const { field: amountField } = useController({ control, name });
+  const { field: amountField, fieldState } = useController({
+    control,
+    name: `rows.${holding.id}.contribution`,
+  });
   const { field: sourceField } = useController({
     control,
     name: `rows.${holding.id}.paymentSource`,
@@ -51,14 +53,16 @@ export function ContributionFields({
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name={name}
+      <MoneyField
+        ref={amountField.ref}
         label={label}
         aria-label={`${holding.name}, ${label}`}
         hint={hint}
         autoFocus
-        isMoney
+        value={amountField.value}
+        error={fieldState.error?.message}
+        onChangeText={amountField.onChange}
+        onBlur={amountField.onBlur}
         onNext={onNext}
         trailing={
           <IconButton
