@@ -14,7 +14,7 @@ import { styles } from './styles';
 const CAPTIONS: Record<EntitlementStatus, string> = {
   free: 'Pay once. No subscription.',
   pending: 'Waiting for approval.',
-  pro: 'Yours for good. Thank you.',
+  pro: 'Yours for good.',
   refunded: 'Ended. Your records are kept.',
 };
 
