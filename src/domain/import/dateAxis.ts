@@ -1,7 +1,7 @@
-import { findIndexes, findMaxBy } from './search';
 import { isAmountLike } from './amountCell';
 import { isDateLike } from './dateCell';
 import { isDateHeading } from './labels';
+import { findIndexes, findMaxBy } from './search';
 
 /** The column or row that holds the dates. */
 export interface DateAxis {
