@@ -12,6 +12,7 @@ import { getEntryActionLabels } from '../../config/entries';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
+import { RecurringContributionList } from './RecurringContributionList';
 import { themedStyles } from './styles';
 
 function PositionCard({ holding }: { holding: ValuedHolding }): ReactNode {
@@ -65,6 +66,7 @@ function OpenHoldingActions({
       </FieldRow>
       <PriceNotices holdings={[holding]} />
       {isPriced && <PositionCard holding={holding} />}
+      <RecurringContributionList holding={holding} />
     </>
   );
 }
