@@ -170,6 +170,7 @@ export async function deleteShares(
 /**
  * Creates the missing snapshots of `today` and `backfilledDates`. No share
  * starts on a date without a snapshot, so each repeats the total before it.
+ * Creates none before onboarding, so that an empty app has no records.
  */
 export async function ensureSnapshots(
   executor: Executor,
@@ -183,7 +184,7 @@ export async function ensureSnapshots(
       SELECT net_worth_pence FROM snapshots
       WHERE date < value ORDER BY date DESC LIMIT 1
     ), 0), value <> ${today}
-    FROM json_each(${dates}) WHERE true
+    FROM json_each(${dates}) WHERE EXISTS (SELECT 1 FROM goals)
     ON CONFLICT DO UPDATE SET is_backfilled = false
     WHERE NOT excluded.is_backfilled`);
 }

@@ -1,4 +1,5 @@
 import { createLedgerFixture } from '../../__tests__/support/ledgerFixture';
+import { deleteAllData } from './deleteAllData';
 import { deleteEntry, updateEntry } from './entryOperations';
 import {
   acceptPendingPrice,
@@ -200,4 +201,12 @@ describe('100 shares priced at £2, £3 and now £4', () => {
 
     expect((await ledger.getChart())['2026-12-25']).toBe(330_00);
   });
+});
+
+test('a quote that arrives after Delete all data stores nothing', async () => {
+  await deleteAllData({ ...ledger.context.services, ...ledger.context });
+
+  await ledger.fetchPrice('0.72');
+
+  expect(Object.values(await ledger.dump()).flat()).toEqual([]);
 });

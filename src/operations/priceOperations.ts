@@ -1,3 +1,4 @@
+import { listGoals } from '../db/goalRepository';
 import type { PriceKey, PriceQuote } from '../domain/price';
 import {
   applyFetchedQuote,
@@ -7,12 +8,18 @@ import {
 import { writeLedger } from './ledger/writeLedger';
 import type { OperationContext } from './operation';
 
-/** A quote 50 times off the cached price is stored as pending instead. */
+/**
+ * A quote 50 times off the cached price is stored as pending instead. Nothing is
+ * stored in an empty database, because a request can outlive Delete all data.
+ */
 export async function saveFetchedPrices(
   context: OperationContext,
   quotes: readonly PriceQuote[],
 ): Promise<void> {
   await writeLedger(context, async session => {
+    if ((await listGoals(session.executor)).length === 0) {
+      return;
+    }
     for (const quote of quotes) {
       await applyFetchedQuote(session, quote);
     }

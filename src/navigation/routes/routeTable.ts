@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 export type Presentation = 'card' | 'sheet';
 
 export type RouteTable<ParamList extends ParamListBase> = {
-  [Name in keyof ParamList]?: {
+  [Name in keyof ParamList]: {
     component: ComponentType<{ route: { params: ParamList[Name] } }>;
     presentation: Presentation;
   };
