@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import type { FakeServices } from '../../dev/fakeServices';
+import { pressButton } from '../support/pressButton';
 import {
   enableLock,
   openSettings,
   openSettingsRow,
-  pressButton,
 } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 

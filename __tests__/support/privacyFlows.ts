@@ -2,13 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakeServices';
 import { writeLockFlag } from '../../src/services/lockFlagStorage';
+import { pressButton } from './pressButton';
 
 export function enableLock(services: FakeServices) {
   return writeLockFlag(services.secureStorage, true);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function openSettings() {
@@ -19,4 +16,13 @@ export async function openSettings() {
 export async function openSettingsRow(title: string) {
   await openSettings();
   fireEvent.press(screen.getByText(title));
+}
+
+export async function confirmDeleteAllData() {
+  await openSettingsRow('Delete all data');
+  fireEvent.changeText(
+    await screen.findByLabelText('Type DELETE to confirm'),
+    'DELETE',
+  );
+  await pressButton('Delete everything');
 }

@@ -19,6 +19,8 @@ import { settingsSchema } from '../../domain/settings/settings';
 
 const LINE_FEED = 0x0a;
 
+type UnknownRow = Record<string, unknown>;
+
 const manifestSchema = z.object({
   createdAt: z.iso.datetime(),
   settings: settingsSchema,
@@ -26,7 +28,7 @@ const manifestSchema = z.object({
 
 const pageSchema = z.object({
   table: z.enum(TABLE_NAMES),
-  rows: z.custom<unknown[]>(Array.isArray),
+  rows: z.custom<UnknownRow[]>(Array.isArray),
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
@@ -85,6 +87,30 @@ function decodeLine(line: Uint8Array = new Uint8Array()): unknown {
   return JSON.parse(utf8toString(line));
 }
 
+/**
+ * Returns a function that throws if a value in `rows` is invalid. Ids, dates and
+ * prices repeat throughout a history, so each distinct value is parsed once.
+ */
+function createRowValidator(): (table: TableName, rows: UnknownRow[]) => void {
+  const validValuesBySchema = new Map<z.ZodType, Set<unknown>>();
+
+  return (table, rows) => {
+    const columns = Object.entries<z.ZodType>(COLUMN_SCHEMAS[table]);
+    for (const [key, schema] of columns) {
+      const validValues = validValuesBySchema.get(schema) ?? new Set();
+      validValuesBySchema.set(schema, validValues);
+      const newValues = [];
+      for (const { [key]: value } of rows) {
+        if (!validValues.has(value)) {
+          validValues.add(value);
+          newValues.push(value);
+        }
+      }
+      z.array(schema).parse(newValues);
+    }
+  };
+}
+
 async function parseLines(
   [manifestLine, ...pageLines]: Uint8Array[],
   reportProgress: ReportProgress,
@@ -99,11 +125,13 @@ async function parseLines(
     prices: [],
     recurringContributions: [],
   };
+  const validateRows = createRowValidator();
   for (const [index, line] of pageLines.entries()) {
     await reportProgress(index / pageLines.length);
     const { table, rows } = pageSchema.parse(decodeLine(line));
+    validateRows(table, rows);
     const tableRows: unknown[] = tables[table];
-    tableRows.push(...z.array(z.object(COLUMN_SCHEMAS[table])).parse(rows));
+    tableRows.push(...rows);
   }
   if (tables.goals.length === 0) {
     throw new RangeError('The goals table must have at least 1 row');
