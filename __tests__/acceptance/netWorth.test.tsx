@@ -4,10 +4,10 @@ import {
   chooseRadio,
   fillFields,
   openTab,
-  pressButton,
   renderHoldingsTab,
   submitForm,
 } from '../support/holdingFlows';
+import { pressButton } from '../support/pressButton';
 
 test('acceptance check 2: £5,000 of cash and a £2,000 credit card make a net worth of £3,000', async () => {
   await renderHoldingsTab();

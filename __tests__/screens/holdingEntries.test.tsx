@@ -7,12 +7,12 @@ import {
   expectRow,
   expectText,
   fillFields,
-  pressButton,
   renderHoldingDetail,
   submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
 import { pickDate } from '../support/pickDate';
+import { pressButton } from '../support/pressButton';
 
 const SAVINGS = { name: 'Savings', balancePence: 1_000_00 };
 const CARD = { name: 'Card', category: 'credit_card', balancePence: 250_00 };
@@ -170,6 +170,17 @@ describe('an entry', () => {
     await submitForm();
 
     await expectRow('Paid in, Today · Birthday, +£100');
+  });
+
+  test('on a stock scales its quantity with a corrected amount', async () => {
+    await renderHoldingDetail([VODAFONE]);
+    await recordPayment('720');
+
+    await pressButton(/^Paid in,/);
+    await fillFields({ Amount: '72' });
+    await submitForm();
+
+    await expectRow('Paid in, Today, +£72, 100 units');
   });
 
   test('can be deleted by an accessibility action', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { seedGoal } from '../support/goalFixtures';
 import {
   chooseMenuAction,
   chooseRadio,
@@ -7,12 +8,12 @@ import {
   expectRow,
   expectText,
   fillFields,
-  pressButton,
   renderHoldingDetail,
   renderHoldingsTab,
   submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
+import { pressButton } from '../support/pressButton';
 
 async function renderHoldingForm(categoryLabel, options?) {
   const app = await renderHoldingsTab([], options);
@@ -141,4 +142,19 @@ test('privacy mode masks the quantity and price in the form', async () => {
 
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('••••');
   expect(screen.queryByText(/72p|8,640|12,000/)).toBeNull();
+});
+
+test('Pro with two goals can move a holding to the other goal', async () => {
+  await renderHoldingDetail([{ name: 'Savings' }], {
+    isPro: true,
+    seed: context => seedGoal(context, { name: 'Year off' }),
+  });
+  await chooseMenuAction('Edit holding');
+
+  await pressButton(/^Goal,/);
+  await pressButton('Year off');
+  await submitForm();
+
+  await chooseMenuAction('Edit holding');
+  await expectRow('Goal, Year off');
 });

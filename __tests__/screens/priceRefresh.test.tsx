@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import {
@@ -6,12 +6,12 @@ import {
   expectRow,
   expectText,
   fillFields,
-  pressButton,
   renderHoldingDetail,
   renderHoldingsTab,
   submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
+import { pressButton } from '../support/pressButton';
 
 const STALE_DURATION_MS = 16 * 60_000;
 const DELISTED_STOCK = {
@@ -111,6 +111,18 @@ test('a price 100 times the cached one applies once accepted', async () => {
   await pressButton('Use new price');
 
   await expectRow(/^Vodafone, .*, £864,000$/);
+});
+
+test('"Keep old price" dismisses the notice and keeps the value', async () => {
+  await renderWithNewPrice('72');
+  await pullToRefresh();
+
+  await pressButton('Keep old price');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Check the price of VOD')).toBeNull(),
+  );
+  await expectRow(/^Vodafone, .*, £8,640$/);
 });
 
 test('a typed price revalues the holding', async () => {

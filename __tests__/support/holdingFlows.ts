@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedGoal, seedHolding } from './goalFixtures';
+import { pressButton } from './pressButton';
 import { renderApp, type RenderAppOptions } from './renderApp';
-import { pressButton } from './retirementFlows';
-
-export { pressButton };
 
 /** 12,000 shares at 72p, which is £8,640, priced at the time of seeding. */
 export const VODAFONE = {

@@ -76,13 +76,16 @@ test('an unedited holding parses to the same values', () => {
   });
 });
 
-test('a closed priced holding is valid with a quantity of 0', () => {
+test.each([
+  ['sold', null],
+  ['closed', '2027-01-01T00:00:00Z'],
+])('a %s stock is valid with its quantity of 0', (_, archivedAt) => {
   const holding = {
     ...HOME,
     category: 'stock',
     ticker: 'VOD',
     quantity: '0',
-    archivedAt: '2027-01-01T00:00:00Z',
+    archivedAt,
   };
 
   const result = createHoldingFormSchema(GOALS, holding).safeParse(

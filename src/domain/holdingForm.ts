@@ -150,6 +150,7 @@ export function needsGoalAnswer(
 function parseValue(
   context: z.RefinementCtx,
   values: HoldingFormValues,
+  editedHolding: Holding | null,
 ): ManualValue | PricedValue {
   const { amount, ticker, quantity, price, priceUnit } = values;
   if (!hasTicker(values)) {
@@ -161,7 +162,11 @@ function parseValue(
   const priceSchema = createOptionalSchema(createPriceSchema(priceUnit));
   return {
     ticker: parseFormField(context, 'ticker', tickerSchema, ticker),
-    quantity: parseFormField(context, 'quantity', quantitySchema, quantity),
+    // A stored quantity is 0 after a full sale, which must not block an edit.
+    quantity:
+      quantity === editedHolding?.quantity
+        ? quantity
+        : parseFormField(context, 'quantity', quantitySchema, quantity),
     manualPriceGbp: parseFormField(context, 'price', priceSchema, price),
   };
 }
@@ -201,7 +206,7 @@ export function createHoldingFormSchema(
     isaType: values.wrapper === 'isa' ? values.isaType : null,
     ...(editedHolding?.archivedAt
       ? getClosedValue(editedHolding)
-      : parseValue(context, values)),
+      : parseValue(context, values, editedHolding)),
     paidInThisTaxYearPence: parseFormField(
       context,
       'paidInThisTaxYear',

@@ -67,7 +67,7 @@ interface EntryRowProps {
 }
 
 /** Without a swipe, a press edits the entry and its form can delete it. */
-export const EntryRow = memo(function EntryRow({
+function EntryRowView({
   entry,
   category,
   isFirst,
@@ -94,18 +94,19 @@ export const EntryRow = memo(function EntryRow({
     navigation.navigate('EntryForm', { entryId: entry.id });
   }
 
+  // Swipeable lays these out from the right edge inwards.
   function renderActions(): ReactNode {
     return (
       <>
         <SwipeAction
-          action="edit"
-          isRevealed={isRevealed}
-          onPress={openEntryForm}
-        />
-        <SwipeAction
           action="delete"
           isRevealed={isRevealed}
           onPress={() => deleteEntry(entry)}
+        />
+        <SwipeAction
+          action="edit"
+          isRevealed={isRevealed}
+          onPress={openEntryForm}
         />
       </>
     );
@@ -133,4 +134,6 @@ export const EntryRow = memo(function EntryRow({
       </CardSegment>
     </View>
   );
-});
+}
+
+export const EntryRow = memo(EntryRowView);

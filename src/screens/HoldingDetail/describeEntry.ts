@@ -5,6 +5,7 @@ import { getUnsignedQuantity } from '../../domain/entryForms';
 import type { Formatter } from '../../domain/formatter';
 import { isValueStatement } from '../../domain/ledger/ledger';
 import { formatRecentDate } from '../../utils/formatDate';
+import { roundQuantity } from '../../utils/roundQuantity';
 
 const MAX_NOTE_PREVIEW_LENGTH = 60;
 
@@ -21,35 +22,32 @@ function truncateNote(note: string): string {
     : note;
 }
 
-function describeQuantity(entry: Entry, formatter: Formatter): string | null {
+function describeQuantity(
+  entry: Entry,
+  formatter: Formatter,
+): string | undefined {
   const quantity = getUnsignedQuantity(entry);
   if (quantity === '' || quantity === '0') {
-    return null;
+    return undefined;
   }
   const isSingular = quantity === '1' && !formatter.isMasked;
-  return `${formatter.formatQuantity(quantity)} ${isSingular ? 'unit' : 'units'}`;
+  return `${formatter.formatQuantity(roundQuantity(quantity))} ${isSingular ? 'unit' : 'units'}`;
 }
 
 function describeAmount(entry: Entry, formatter: Formatter): string {
-  if (isValueStatement(entry) || entry.isAllowanceOnly) {
-    return formatter.formatExact(entry.amountPence);
-  }
-  // A payment that precedes the first value has an amount but changes nothing.
-  return entry.changePence === 0
-    ? formatter.formatExact(entry.amountPence)
-    : formatter.formatSignedExact(
-        Math.sign(entry.changePence) * entry.amountPence,
-      );
+  const { amountPence, changePence } = entry;
+  return isValueStatement(entry) || changePence === 0
+    ? formatter.formatExact(amountPence)
+    : formatter.formatSignedExact(Math.sign(changePence) * amountPence);
 }
 
 export function describeEntry(
   entry: Entry,
   formatter: Formatter,
   today: CalendarDate,
-): Pick<RowContentProps, 'subtitle' | 'value' | 'valueColor'> {
+): Pick<RowContentProps, 'subtitle' | 'value' | 'valueCaption' | 'valueColor'> {
   const details = [
     formatRecentDate(entry.date, today),
-    describeQuantity(entry, formatter),
     entry.paymentSource && SOURCE_LABELS[entry.paymentSource],
     entry.isAllowanceOnly && 'Allowance only',
     entry.note && truncateNote(entry.note),
@@ -59,6 +57,7 @@ export function describeEntry(
   return {
     subtitle: details.filter(Boolean).join(' · '),
     value: describeAmount(entry, formatter),
+    valueCaption: describeQuantity(entry, formatter),
     valueColor: isGain ? 'positive' : 'textPrimary',
   };
 }

@@ -39,7 +39,7 @@ export function AllowanceFields({
         name="paidInThisTaxYear"
         label="Paid in since 6 April"
         placeholder="Optional"
-        hint="Counts toward this year’s allowance, and isn’t added to the value."
+        hint="Uses your allowance. It isn’t added to the value."
         isMoney
       />
       {taxTreatment === 'pension' && Boolean(paidPence) && (

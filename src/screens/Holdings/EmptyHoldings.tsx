@@ -56,7 +56,7 @@ export function EmptyHoldings(): ReactNode {
   return (
     <EmptyState
       illustration={<HoldingsIllustration />}
-      title="Add what you own to see your net worth"
+      title={'Add what you own to see your net\u00A0worth'}
       message="Savings, pensions, your home, and anything you owe. It all stays on this phone.">
       <Button
         label="Add a holding"

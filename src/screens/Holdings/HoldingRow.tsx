@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { memo, type ReactNode } from 'react';
 
 import { CardSegment } from '../../components/Card/CardSegment';
@@ -8,45 +7,49 @@ import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { CATEGORY_APPEARANCES } from '../../config/categories';
 import { getWrapperTag } from '../../config/wrappers';
+import type { CalendarDate } from '../../domain/calendarDate';
 import { formatSignedPercent, type Formatter } from '../../domain/formatter';
 import { calculateGrowthPct } from '../../domain/holdingGroups';
 import { CATEGORY_RULES } from '../../domain/holdingRules';
+import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { formatFreshness } from '../../utils/formatFreshness';
-import type { Holding } from '../../domain/holding';
+import { roundQuantity } from '../../utils/roundQuantity';
 import type { HoldingItem } from './holdingListItems';
 
-const QUANTITY_SIGNIFICANT_DIGITS = 4;
+const MAX_SUBTITLE_LINE_LENGTH = 30;
 
-/** Short enough for one line. Holding Detail shows the exact quantity. */
-function describePosition(
-  { category, quantity, ticker }: Holding,
+function describeHolding(
+  holding: ValuedHolding,
   formatter: Formatter,
+  today: CalendarDate,
 ): string {
-  if (
-    quantity === null ||
-    CATEGORY_RULES[category].tickerPolicy !== 'required'
-  ) {
-    return ticker ?? '';
+  const { category, quantity, ticker, archivedAt } = holding;
+  const freshness = formatFreshness(holding, today);
+  if (ticker === null || quantity === null || archivedAt !== null) {
+    return freshness;
   }
-  const exactQuantity = new Big(quantity);
-  const integerDigitCount = exactQuantity.e + 1;
-  const roundedQuantity = exactQuantity.prec(
-    Math.max(integerDigitCount, QUANTITY_SIGNIFICANT_DIGITS),
-  );
-  return `${formatter.formatQuantity(roundedQuantity.toFixed())} ${ticker}`;
+  // Savers count shares and coins, but not the units of a fund.
+  const position =
+    CATEGORY_RULES[category].tickerPolicy === 'required'
+      ? `${formatter.formatQuantity(roundQuantity(quantity))} ${ticker}`
+      : ticker;
+  const line = `${position} · ${freshness}`;
+  return line.length > MAX_SUBTITLE_LINE_LENGTH
+    ? `${position}\n${freshness}`
+    : line;
 }
 
-export const HoldingRow = memo(function HoldingRow({
+function HoldingRowView({
   holding,
   isFirst,
   isLast,
 }: Pick<HoldingItem, 'holding' | 'isFirst' | 'isLast'>): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const freshness = formatFreshness(holding, useToday());
-  const { category, ticker } = holding;
+  const today = useToday();
+  const { category } = holding;
   const isClosed = holding.archivedAt !== null;
   const growthPct = calculateGrowthPct(holding);
 
@@ -62,11 +65,7 @@ export const HoldingRow = memo(function HoldingRow({
         }
         title={holding.name}
         tag={getWrapperTag(holding)}
-        subtitle={
-          ticker === null || isClosed
-            ? freshness
-            : `${describePosition(holding, formatter)} · ${freshness}`
-        }
+        subtitle={describeHolding(holding, formatter, today)}
         value={
           isClosed ? undefined : formatter.formatPounds(holding.valuePence)
         }
@@ -81,4 +80,6 @@ export const HoldingRow = memo(function HoldingRow({
       />
     </CardSegment>
   );
-});
+}
+
+export const HoldingRow = memo(HoldingRowView);

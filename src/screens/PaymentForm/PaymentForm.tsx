@@ -126,7 +126,7 @@ export function PaymentForm({
         <SwitchRow
           isFlush
           title="Already in the balance"
-          subtitle="Records the payment and leaves the total as it is."
+          subtitle="Records it without changing the total."
           isOn={values.isAlreadyInBalance}
           onChange={isOn =>
             form.setValue('isAlreadyInBalance', isOn, SET_OPTIONS)

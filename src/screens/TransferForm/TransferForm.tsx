@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 
 import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
 import { FormTextField } from '../../components/Field/FormTextField';
@@ -19,7 +20,6 @@ import { useRunOperation } from '../../hooks/useOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { recordTransfer } from '../../operations/entryOperations';
-import { useFormContext } from 'react-hook-form';
 import { HoldingSelectField } from './HoldingSelectField';
 
 interface TransferFormProps {
