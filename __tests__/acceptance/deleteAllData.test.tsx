@@ -79,7 +79,9 @@ test('it cancels the reminders', async () => {
 
 test('it deletes exported files', async () => {
   const { files } = await renderApp({ scenario: 'firstDay' });
-  await files.shareFiles([{ name: 'a.csv', mimeType: 'text/csv', content: '' }]);
+  await files.shareFiles([
+    { name: 'a.csv', mimeType: 'text/csv', content: '' },
+  ]);
 
   await deleteAllData();
 

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { sleep } from '../../dev/sleep';
 import { selectRows } from '../../src/db/bulkRows';
 import { entries, goals, holdings } from '../../src/db/schema';
+import type { DuePayment } from '../../src/domain/duePayments';
 import { stackRoutes } from '../../src/navigation/routes/stackRoutes';
 import { TabNavigator } from '../../src/navigation/TabNavigator';
 import type { OperationContext } from '../../src/operations/operation';
@@ -35,9 +36,20 @@ function readParamsByRoute({
     const crypto = getParams('Bitcoin');
     const pension = getParams('Old pots');
     const debt = getParams('Mortgage');
+    const duePayment: DuePayment = {
+      recurringContributionId: 'standing-order',
+      dueDate: '2027-01-04',
+      holding: holdingRows.find(({ id }) => id === isa.holdingId)!,
+      amountPence: 250_00,
+      paymentSource: null,
+      isCapped: false,
+      isInBalance: false,
+      isPossibleDuplicate: false,
+    };
 
     return {
       AllowanceLimitForm: [{ kind: 'isa' }, { kind: 'pension' }],
+      DuePaymentForm: [{ duePayment }],
       EntryForm: [isa, shares].map(({ holdingId }) => ({
         entryId: entryRows.findLast(entry => entry.holdingId === holdingId)!.id,
       })),
@@ -117,6 +129,18 @@ test.each(['pro', 'saver'])(
     const settings = { privacyMode: true };
 
     expect(await listAmountsOnEveryRoute({ scenario, settings })).toEqual([]);
+  },
+  ALL_ROUTES_TIMEOUT_MS,
+);
+
+test(
+  'without privacy mode, the same search finds the amounts',
+  async () => {
+    const amounts = await listAmountsOnEveryRoute({ scenario: 'pro' });
+
+    expect(amounts.map(amount => amount.split(':')[0])).toEqual(
+      expect.arrayContaining(['Holdings', 'Plan', 'EntryForm', 'MonteCarlo']),
+    );
   },
   ALL_ROUTES_TIMEOUT_MS,
 );

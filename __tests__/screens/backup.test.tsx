@@ -62,7 +62,7 @@ describe('making a backup', () => {
     await screen.findByText(/^Backup made/);
     const [{ name, content }] = files.sharedFiles;
     const { tables } = await openTestBackup(crypto, content as Uint8Array);
-    expect(name).toBe('farthing-backup-2027-01-11.farthing');
+    expect(name).toBe('backup-2027-01-11.farthing');
     expect(tables.goals).toHaveLength(1);
   });
 

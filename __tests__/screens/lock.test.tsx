@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import type { FakeServices } from '../../dev/fakeServices';
 import { pressButton } from '../support/pressButton';
@@ -45,6 +45,8 @@ async function unlock({ authentication }: FakeServices) {
   await pressButton('Unlock');
   await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('cold start', () => {
   test('no screen is mounted before the first unlock', async () => {
@@ -222,6 +224,20 @@ describe('while locked', () => {
     await app.runInBackground(TWO_MINUTES_MS);
 
     expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('Android’s back button leaves the app instead of navigating', async () => {
+    const app = await renderUnlockedApp();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    await app.runInBackground(TWO_MINUTES_MS);
+
+    // Android calls the newest listener first, and stops when it returns true.
+    const isHandled = addListener.mock.lastCall?.[1]();
+
+    expect(isHandled).toBe(true);
+    expect(exitApp).toHaveBeenCalled();
   });
 
   test('a deep link waits for the unlock', async () => {

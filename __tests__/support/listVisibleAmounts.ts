@@ -9,8 +9,8 @@ const TEXT_PROP_PATTERN =
  */
 const AMOUNT_PATTERN = /£\s?\d|\d(p| pounds)\b|\d,\d{3}|\d{5}|\d\.\d{3}/;
 
-/** The store's price for Pro is not one of the user's amounts. */
-const PRO_PRICE = '£14.99';
+/** The store's price for Pro and the number of simulations are public. */
+const PUBLIC_NUMBER_PATTERN = /£14\.99|5,000 simulated/;
 
 function listTexts(value: unknown): string[] {
   if (typeof value === 'string' || typeof value === 'number') {
@@ -46,6 +46,6 @@ export function listVisibleAmounts() {
       ),
   );
   return [...new Set(texts)].filter(text =>
-    AMOUNT_PATTERN.test(text.replace(PRO_PRICE, '')),
+    AMOUNT_PATTERN.test(text.replace(PUBLIC_NUMBER_PATTERN, '')),
   );
 }

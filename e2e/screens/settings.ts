@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FakeServices } from '../../dev/fakeServices';
 import { driveFakes, restartApp } from '../support/app';
+import { pressButton } from '../support/goalSteps';
 import {
   downloadBackup,
   enterPassphrase,
@@ -9,7 +10,6 @@ import {
   openSettingsRow,
   PASSPHRASE,
   pickBackup,
-  pressButton,
 } from '../support/privacy';
 import type { ScreenState } from '../support/screenStates';
 
@@ -142,7 +142,10 @@ const states: ScreenState[] = [
       await page.getByRole('dialog').waitFor();
     },
   },
-  { name: 'lock', steps: createLockSteps({ result: 'cancelled' }, 'is locked') },
+  {
+    name: 'lock',
+    steps: createLockSteps({ result: 'cancelled' }, 'is locked'),
+  },
   {
     name: 'lock-failed',
     steps: createLockSteps({ result: 'failed' }, 'confirm it’s you'),

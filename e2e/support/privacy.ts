@@ -3,12 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { pickFile } from './app';
+import { pressButton } from './goalSteps';
 
 export const PASSPHRASE = 'correct horse battery staple';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 export async function openSettings(page: Page) {
   await page.getByLabel('Settings', { exact: true }).click();

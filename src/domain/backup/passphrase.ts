@@ -2,9 +2,17 @@ import { z } from 'zod';
 
 export const MIN_PASSPHRASE_LENGTH = 10;
 
-/** Two keyboards can encode one accent differently, or append a space. */
+/**
+ * Two keyboards can encode one accent differently or append a space, and iOS
+ * applies Smart Punctuation only while the field is revealed.
+ */
 export function normalisePassphrase(passphrase: string): string {
-  return passphrase.normalize('NFKC').trim();
+  return passphrase
+    .normalize('NFKC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/—/g, '--')
+    .trim();
 }
 
 export const newPassphraseSchema = z

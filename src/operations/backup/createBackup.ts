@@ -35,7 +35,7 @@ export async function createBackup(
     ),
   );
   return {
-    name: `farthing-backup-${toCalendarDate(createdAt)}.farthing`,
+    name: `backup-${toCalendarDate(createdAt)}.farthing`,
     mimeType: 'application/octet-stream',
     content: await encryptBackup(context.crypto, plaintext, passphrase),
     createdAt,

@@ -30,7 +30,7 @@ export function FileStep({ restore }: { restore: BackupRestore }): ReactNode {
           icon="backup-restore"
           tone="violet"
           title="Bring your records back"
-          message="You’ll need your backup file and its passphrase. You can check what it holds before anything changes."
+          message="You’ll need your backup file and its passphrase. Nothing changes until you confirm."
         />
       </View>
     </FormLayout>

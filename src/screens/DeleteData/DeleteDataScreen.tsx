@@ -33,7 +33,7 @@ export function DeleteDataScreen(): ReactNode {
         icon="trash-can-outline"
         tone="red"
         title="This can’t be undone"
-        message={`Your holdings, history, goals and settings will be erased from this phone, its widgets and your watch.${proNote}`}
+        message={`Your holdings, history, goals and settings will be erased from this phone and its widgets.${proNote}`}
       />
       <Notice
         kind={lastBackupAt === null ? 'warning' : 'info'}

@@ -1,9 +1,8 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
 import { FullScreenMessage } from '../../components/FullScreenMessage/FullScreenMessage';
-import { Notice } from '../../components/Notice/Notice';
 import {
   AUTHENTICATION_MESSAGES,
   type AuthenticationOutcome,
@@ -34,6 +33,10 @@ function LockDisabledMessage(): ReactNode {
 export function LockScreen(): ReactNode {
   const authenticate = useAuthenticate();
   const [outcome, setOutcome] = useState<AuthenticationOutcome | null>(null);
+  const errorMessage =
+    outcome === 'failed' || outcome === 'lockedOut'
+      ? AUTHENTICATION_MESSAGES[outcome]
+      : null;
   useHideSplashScreen();
   // The default action would navigate beneath the lock.
   useHardwareBack(BackHandler.exitApp);
@@ -48,16 +51,19 @@ export function LockScreen(): ReactNode {
     requestUnlock();
   }, [requestUnlock]);
 
+  useEffect(() => {
+    if (errorMessage !== null) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
+
   if (outcome === 'noPasscode') {
     return <LockDisabledMessage />;
   }
   return (
     <FullScreenMessage
       title="Farthing is locked"
-      message="Your numbers stay on this phone.">
-      {(outcome === 'failed' || outcome === 'lockedOut') && (
-        <Notice kind="error" message={AUTHENTICATION_MESSAGES[outcome]} />
-      )}
+      message={errorMessage ?? 'Your numbers stay on this phone.'}>
       <Button label="Unlock" icon="lock-open-outline" onPress={requestUnlock} />
     </FullScreenMessage>
   );

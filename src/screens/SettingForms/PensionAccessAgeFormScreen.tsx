@@ -39,7 +39,7 @@ export function PensionAccessAgeFormScreen(): ReactNode {
         value={parsedValue}
         onChange={age => setText(String(age))}
       />
-      <Notice message="The minimum age for most pensions is 57 from 6 April 2028, and 55 before that. Your scheme may set its own." />
+      <Notice message="On 6 April 2028, the minimum age for most pensions rises from 55 to 57. Your scheme may set its own." />
     </FormSheet>
   );
 }

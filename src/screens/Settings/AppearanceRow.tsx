@@ -33,7 +33,7 @@ export function AppearanceRow(): ReactNode {
 
   return (
     <ListRow
-      icon="theme-light-dark"
+      icon="brightness-6"
       title="Appearance"
       detail={OPTIONS[appearance].label}
       hasChevron
