@@ -1,0 +1,108 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { seedRecurring } from '../support/recurringFixture';
+import { renderApp } from '../support/renderApp';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Opens the app `dayCount` days after 11 January, with £100 due each 20th. */
+async function renderAfter(dayCount, holding = {}) {
+  const app = await renderApp({
+    seed: async context => {
+      const { holdingId } = await seedHolding(
+        context,
+        await seedGoal(context),
+        holding,
+      );
+      await seedRecurring(context, holdingId);
+    },
+  });
+  await app.runInBackground(dayCount * DAY_MS);
+  return app;
+}
+
+async function press(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function expectNetWorth(text) {
+  await waitFor(() =>
+    expect(screen.getByTestId('net-worth')).toHaveTextContent(text),
+  );
+}
+
+test('confirming a due payment adds it and clears the card', async () => {
+  await renderAfter(14);
+
+  await press('Confirm Savings, 20 Jan');
+
+  await expectNetWorth('£10,100');
+  expect(screen.queryByText('Payment due')).toBeNull();
+});
+
+test('Undo makes a confirmed payment due again', async () => {
+  await renderAfter(14);
+  await press('Confirm Savings, 20 Jan');
+
+  await press('Undo');
+
+  expect(await screen.findByText('Payment due')).toBeVisible();
+  await expectNetWorth('£10,000');
+});
+
+test('a double tap confirms one of two missed months', async () => {
+  await renderAfter(45);
+  const button = await screen.findByLabelText('Confirm Savings, 20 Jan');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(await screen.findByLabelText('Confirm Savings, 20 Feb')).toBeVisible();
+  expect(await screen.findByText('Payment confirmed')).toBeOnTheScreen();
+  await expectNetWorth('£10,100');
+});
+
+test('a changed amount applies to that month only', async () => {
+  await renderAfter(45);
+  await press('Change Savings, 20 Jan');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '75');
+
+  await press('Confirm payment');
+
+  await expectNetWorth('£10,075');
+  expect(screen.getByText('£100')).toBeVisible();
+});
+
+test('the review lists missed months under their tax years', async () => {
+  await renderAfter(105);
+
+  await press('Review all 4');
+
+  expect(await screen.findByText('2026/27 tax year')).toBeVisible();
+  expect(screen.getByText('2027/28 tax year')).toBeVisible();
+});
+
+test('the review skips the months that are switched off', async () => {
+  await renderAfter(105);
+  await press('Review all 4');
+  await userEvent.press(await screen.findByRole('switch', { name: /20 Feb/ }));
+
+  await press('Confirm 3, skip 1');
+
+  await expectNetWorth('£10,300');
+  expect(screen.queryByText(/^Payments? due/)).toBeNull();
+});
+
+test('confirming asks for the quantity when there is no price', async () => {
+  await renderAfter(14, { category: 'stock', ticker: 'ZZZZ', quantity: '5' });
+
+  await press('Confirm Savings, 20 Jan');
+
+  expect(await screen.findByLabelText('ZZZZ bought')).toBeVisible();
+});
