@@ -1,12 +1,9 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { openTab } from '../support/holdingFlows';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -33,14 +30,10 @@ function renderWithHoldings(holdings, options = {}) {
   });
 }
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openBulkUpdate(holdings, options = {}) {
   const app = await renderWithHoldings(holdings, options);
-  fireEvent.press(await screen.findByLabelText(/^Holdings/));
-  await press('Update all');
+  await openTab('Holdings');
+  await pressButton('Update all');
   await screen.findByTestId('new-net-worth');
   return app;
 }
@@ -76,7 +69,7 @@ test('twelve holdings take 14 taps from the Holdings tab or fewer', async () => 
     );
     fireEvent.changeText(input, '200');
   }
-  await press('Save');
+  await pressButton('Save');
   tapCount++;
 
   expect(await screen.findByText('12 holdings updated')).toBeOnTheScreen();
@@ -112,17 +105,17 @@ test('Undo reverses the whole save', async () => {
   await openBulkUpdate([SAVINGS, LOAN]);
   typeText('Savings, New value', '1250');
   typeText('Loan, Owed now', '300');
-  await press('Save');
+  await pressButton('Save');
   await expectHomeNetWorth('£950');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   await expectHomeNetWorth('£600');
 });
 
 test('a SIPP payment shows its tax relief', async () => {
   await openBulkUpdate([SIPP]);
-  await press('SIPP, Add amount paid in');
+  await pressButton('SIPP, Add amount paid in');
 
   typeText('SIPP, Paid in', '80');
 
@@ -133,10 +126,10 @@ test('a SIPP payment shows its tax relief', async () => {
 
 test('a repayment above the balance is refused beside its field', async () => {
   await openBulkUpdate([SAVINGS, LOAN]);
-  await press('Loan, Add amount repaid');
+  await pressButton('Loan, Add amount repaid');
   typeText('Loan, Repaid', '401');
 
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByText('That’s more than the balance on that date');
   expect(screen.getByLabelText('Loan, Repaid')).toHaveProp(
@@ -150,7 +143,7 @@ test('a failed save keeps what was typed', async () => {
   typeText('Savings, New value', '1250');
   sqlDriver.failingSqlPattern = /INSERT/;
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/That didn’t save/)).toBeVisible();
   expect(screen.getByLabelText('Savings, New value')).toHaveDisplayValue(
@@ -162,7 +155,7 @@ test('going back with input asks first', async () => {
   await openBulkUpdate([SAVINGS]);
   typeText('Savings, New value', '1250');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
@@ -170,7 +163,7 @@ test('going back with input asks first', async () => {
 test('privacy mode shows no amount', async () => {
   await openBulkUpdate([SAVINGS], { settings: { privacyMode: true } });
 
-  await press('Savings, Same as before');
+  await pressButton('Savings, Same as before');
 
   expect(screen.queryByText(/£\d/)).toBeNull();
   expect(screen.getByLabelText('Savings, New value')).toHaveDisplayValue(
@@ -181,10 +174,10 @@ test('privacy mode shows no amount', async () => {
 test('marking a stale value unchanged clears the prompt on Home', async () => {
   const { runInBackground } = await renderWithHoldings([SAVINGS]);
   await runInBackground(40 * DAY_MS);
-  await press(/^Update your values/);
+  await pressButton(/^Update your values/);
 
-  await press('Savings, Same as before');
-  await press('Save');
+  await pressButton('Savings, Same as before');
+  await pressButton('Save');
 
   await screen.findByText('1 holding updated');
   expect(
@@ -195,7 +188,7 @@ test('marking a stale value unchanged clears the prompt on Home', async () => {
 test('a dismissed prompt stays away after a restart', async () => {
   const { runInBackground, restartApp } = await renderWithHoldings([SAVINGS]);
   await runInBackground(40 * DAY_MS);
-  await press('Dismiss for a month');
+  await pressButton('Dismiss for a month');
 
   await restartApp();
 

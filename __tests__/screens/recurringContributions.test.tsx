@@ -1,11 +1,8 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { openTab } from '../support/holdingFlows';
+import { pressButton } from '../support/pressButton';
 import { seedRecurring } from '../support/recurringFixture';
 import { renderApp } from '../support/renderApp';
 
@@ -27,10 +24,6 @@ async function renderAfter(dayCount, holding = {}) {
   return app;
 }
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function expectNetWorth(text) {
   await waitFor(() =>
     expect(screen.getByTestId('net-worth')).toHaveTextContent(text),
@@ -40,7 +33,7 @@ async function expectNetWorth(text) {
 test('confirming a due payment adds it and clears the card', async () => {
   await renderAfter(14);
 
-  await press('Confirm Savings, 20 Jan');
+  await pressButton('Confirm Savings, 20 Jan');
 
   await expectNetWorth('£10,100');
   expect(screen.queryByText('Payment due')).toBeNull();
@@ -48,11 +41,26 @@ test('confirming a due payment adds it and clears the card', async () => {
 
 test('Undo makes a confirmed payment due again', async () => {
   await renderAfter(14);
-  await press('Confirm Savings, 20 Jan');
+  await pressButton('Confirm Savings, 20 Jan');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Payment due')).toBeVisible();
+  await expectNetWorth('£10,000');
+});
+
+test('a payment that the latest value includes leaves the net worth alone', async () => {
+  await renderAfter(14);
+  await openTab('Holdings');
+  await pressButton('Update all');
+  await pressButton('Savings, Same as before');
+  await pressButton('Save');
+  await screen.findByText('1 holding updated');
+  await openTab('Home');
+
+  await pressButton('Confirm Savings, 20 Jan');
+
+  await screen.findByText(/Already part of your latest value/);
   await expectNetWorth('£10,000');
 });
 
@@ -70,10 +78,10 @@ test('a double tap confirms one of two missed months', async () => {
 
 test('a changed amount applies to that month only', async () => {
   await renderAfter(45);
-  await press('Change Savings, 20 Jan');
+  await pressButton('Change Savings, 20 Jan');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '75');
 
-  await press('Confirm payment');
+  await pressButton('Confirm payment');
 
   await expectNetWorth('£10,075');
   expect(screen.getByText('£100')).toBeVisible();
@@ -82,7 +90,7 @@ test('a changed amount applies to that month only', async () => {
 test('the review lists missed months under their tax years', async () => {
   await renderAfter(105);
 
-  await press('Review all 4');
+  await pressButton('Review all 4');
 
   expect(await screen.findByText('2026/27 tax year')).toBeVisible();
   expect(screen.getByText('2027/28 tax year')).toBeVisible();
@@ -90,10 +98,10 @@ test('the review lists missed months under their tax years', async () => {
 
 test('the review skips the months that are switched off', async () => {
   await renderAfter(105);
-  await press('Review all 4');
-  await userEvent.press(await screen.findByRole('switch', { name: /20 Feb/ }));
+  await pressButton('Review all 4');
+  fireEvent.press(await screen.findByRole('switch', { name: /20 Feb/ }));
 
-  await press('Confirm 3, skip 1');
+  await pressButton('Confirm 3, skip 1');
 
   await expectNetWorth('£10,300');
   expect(screen.queryByText(/^Payments? due/)).toBeNull();
@@ -102,7 +110,7 @@ test('the review skips the months that are switched off', async () => {
 test('confirming asks for the quantity when there is no price', async () => {
   await renderAfter(14, { category: 'stock', ticker: 'ZZZZ', quantity: '5' });
 
-  await press('Confirm Savings, 20 Jan');
+  await pressButton('Confirm Savings, 20 Jan');
 
   expect(await screen.findByLabelText('ZZZZ bought')).toBeVisible();
 });

@@ -46,10 +46,7 @@ export function formatDuePaymentRemark(
   if (payment.isPossibleDuplicate) {
     return 'Already recorded?';
   }
-  if (payment.isCapped) {
-    return 'All that’s owed';
-  }
-  return payment.isInBalance ? 'In the balance' : undefined;
+  return payment.isCapped ? 'All that’s owed' : undefined;
 }
 
 /** `Payment skipped`, `3 payments confirmed`, `2 confirmed, 1 skipped` */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type FieldPath, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { ListCard } from '../../components/Card/ListCard';
 import { FormLayout } from '../../components/Form/FormLayout';
@@ -23,6 +24,7 @@ import { recordValuations } from '../../operations/recordValuations';
 import { formatCount } from '../../utils/formatCount';
 import { BulkUpdateHeader } from './BulkUpdateHeader';
 import { BulkUpdateRow } from './BulkUpdateRow';
+import { styles } from './styles';
 
 /** The schema has checked each value, so only a contribution can be refused. */
 function getErrorField({
@@ -77,18 +79,20 @@ export function BulkUpdateForm({
     <Screen isFullBleed>
       <BulkUpdateHeader control={control} holdings={holdings} />
       <FormLayout footer={footer}>
-        <ListCard>
-          {holdings.map((holding, index) => (
-            <BulkUpdateRow
-              key={holding.id}
-              control={control}
-              setFocus={form.setFocus}
-              holding={holding}
-              isFirst={index === 0}
-              nextHoldingId={holdings[index + 1]?.id}
-            />
-          ))}
-        </ListCard>
+        <View style={styles.list}>
+          <ListCard>
+            {holdings.map((holding, index) => (
+              <BulkUpdateRow
+                key={holding.id}
+                control={control}
+                setFocus={form.setFocus}
+                holding={holding}
+                isFirst={index === 0}
+                nextHoldingId={holdings[index + 1]?.id}
+              />
+            ))}
+          </ListCard>
+        </View>
         <Text variant="caption" color="textSecondary" align="center">
           Anything you leave blank stays as it is.
         </Text>

@@ -5,7 +5,6 @@ import { spacing } from '../../styles/tokens';
 export const styles = StyleSheet.create({
   header: {
     gap: spacing.xs,
-    marginBottom: spacing.xs,
     paddingBottom: spacing.lg,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -16,6 +15,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   netWorthChange: { paddingBottom: spacing.xs },
+  list: { marginTop: spacing.sm },
   row: { paddingBottom: spacing.md },
   controls: { gap: spacing.md, paddingHorizontal: spacing.lg },
   valueLine: {
@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  valueField: { flexBasis: 124, flexGrow: 1, flexShrink: 1 },
+  valueField: { flexBasis: 108, flexGrow: 1, flexShrink: 1 },
   stackedValueField: { flexBasis: '100%' },
   pills: {
     flexDirection: 'row',

@@ -77,8 +77,8 @@ export function DuePaymentsForm({
   const introduction = (
     <View style={styles.introduction}>
       <Text color="textSecondary">
-        Each is recorded on its own date. Switch off any that didn’t happen, or
-        that you’ve already recorded.
+        Switch off any that didn’t happen. The rest are recorded on their own
+        dates.
       </Text>
       <Pill
         label={confirmedCount === 0 ? 'Switch all on' : 'Switch all off'}

@@ -4,7 +4,7 @@ import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
-  introduction: { alignItems: 'flex-start' },
+  introduction: { alignItems: 'flex-start', gap: spacing.xs },
   taxYear: {
     marginTop: spacing.md,
     marginBottom: spacing.sm,

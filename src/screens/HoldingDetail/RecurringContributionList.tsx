@@ -97,7 +97,7 @@ export function RecurringContributionList({
             />
           ))}
           <ListRow
-            icon="calendar-plus"
+            leading={<IconBadge icon="plus" tone="grey" />}
             title={`Add a ${noun}`}
             hasChevron
             onPress={() => openForm()}

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card/ListCard';
 import { Heading } from '../../components/Heading/Heading';
+import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
 import { QueryView } from '../../components/QueryView/QueryView';
-import { createResolution, type DuePayment } from '../../domain/duePayments';
+import type { DuePayment } from '../../domain/duePayments';
 import { useHoldings } from '../../hooks/useHoldings';
 import { useDuePayments } from '../../hooks/useRecurringContributions';
 import { DuePaymentRow } from './DuePaymentRow';
@@ -47,7 +48,7 @@ function DuePaymentList({ payments }: { payments: DuePayment[] }): ReactNode {
     if (needsQuantity(payment)) {
       openForm(payment);
     } else {
-      resolvePayments([createResolution(payment, true)]);
+      resolvePayments([payment], true);
     }
   }
 
@@ -66,11 +67,7 @@ function DuePaymentList({ payments }: { payments: DuePayment[] }): ReactNode {
               label="Confirm all"
               icon="check-all"
               isDisabled={isBusy}
-              onPress={() =>
-                resolvePayments(
-                  payments.map(row => createResolution(row, true)),
-                )
-              }
+              onPress={() => resolvePayments(payments, true)}
             />
           )
         }
@@ -83,12 +80,12 @@ function DuePaymentList({ payments }: { payments: DuePayment[] }): ReactNode {
             isDisabled={isBusy}
             onConfirm={() => confirmPayment(payment)}
             onChange={() => openForm(payment)}
-            onSkip={() => resolvePayments([createResolution(payment, false)])}
+            onSkip={() => resolvePayments([payment], false)}
           />
         ))}
         {hasHiddenPayments && (
           <ListRow
-            icon="check-all"
+            leading={<IconBadge icon="check-all" tone="grey" />}
             title={`Review all ${payments.length}`}
             hasChevron
             isDisabled={isBusy}

@@ -13,7 +13,7 @@ import {
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useApplySettings, useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { formatAge } from '../../utils/formatFreshness';
+import { formatCount } from '../../utils/formatCount';
 import { styles } from './updateStyles';
 
 export function StaleValuesPrompt({
@@ -25,10 +25,12 @@ export function StaleValuesPrompt({
   const today = useToday();
   const applySettings = useApplySettings();
   const { stalePromptDismissedOn } = useSettings();
-  const staleHoldings = listStaleHoldings(holdings, today);
-  const [firstHolding] = staleHoldings;
+  const staleCount = listStaleHoldings(holdings, today).length;
 
-  if (!firstHolding || isStalePromptDismissed(stalePromptDismissedOn, today)) {
+  if (
+    staleCount === 0 ||
+    isStalePromptDismissed(stalePromptDismissedOn, today)
+  ) {
     return null;
   }
   return (
@@ -38,11 +40,7 @@ export function StaleValuesPrompt({
           <ListRow
             leading={<IconBadge icon="update" tone="cyan" />}
             title="Update your values"
-            subtitle={
-              staleHoldings.length === 1
-                ? `${firstHolding.name}, ${formatAge(firstHolding.lastValuedOn, today)}`
-                : `${staleHoldings.length} are over a month old`
-            }
+            subtitle={`${formatCount(staleCount, 'is', 'are')} over a month old`}
             onPress={() => navigation.navigate('BulkUpdate')}
           />
         </View>

@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,

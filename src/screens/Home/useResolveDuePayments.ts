@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Resolution } from '../../domain/duePayments';
+import { createResolution, type DuePayment } from '../../domain/duePayments';
 import { useLedgerAction } from '../../hooks/useLedgerAction';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { resolveDuePayments } from '../../operations/recurringContributionOperations';
@@ -13,7 +13,7 @@ import { formatResolutions } from '../../utils/formatRecurring';
 const COOLDOWN_MS = 400;
 
 interface DuePaymentResolver {
-  resolvePayments(resolutions: Resolution[]): Promise<void>;
+  resolvePayments(payments: DuePayment[], isConfirmed: boolean): Promise<void>;
   isBusy: boolean;
 }
 
@@ -32,14 +32,24 @@ export function useResolveDuePayments(): DuePaymentResolver {
     return () => clearTimeout(timer);
   }, [status]);
 
-  async function resolvePayments(resolutions: Resolution[]): Promise<void> {
+  async function resolvePayments(
+    payments: DuePayment[],
+    isConfirmed: boolean,
+  ): Promise<void> {
     if (isSavingRef.current) {
       return;
     }
     isSavingRef.current = true;
     setStatus('saving');
+    const resolutions = payments.map(row => createResolution(row, isConfirmed));
+    const summary = formatResolutions(resolutions);
+    // Explains why the net worth did not move.
+    const message =
+      isConfirmed && payments.every(payment => payment.isInBalance)
+        ? `${summary}. Already part of your latest value.`
+        : summary;
     await runLedgerAction(resolveDuePayments, resolutions, result =>
-      showUndoToast(formatResolutions(resolutions), result),
+      showUndoToast(message, result),
     );
     isSavingRef.current = false;
     setStatus('cooldown');

@@ -4,13 +4,20 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { DateField } from '../../components/Field/DateField';
 import { FormTextField } from '../../components/Field/FormTextField';
 import { SwitchRow } from '../../components/ListRow/SwitchRow';
-import { addMonths, type CalendarDate } from '../../domain/calendarDate';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+} from '../../domain/calendarDate';
 import type { RecurringContribution } from '../../domain/recurringContribution';
 import {
   dayOfMonthSchema,
   type RecurringValues,
 } from '../../domain/recurringForms';
-import { calculateNextDueDate } from '../../domain/recurringSchedule';
+import {
+  calculateNextDueDate,
+  findUpcomingDate,
+} from '../../domain/recurringSchedule';
 import { useDuePayments } from '../../hooks/useRecurringContributions';
 import { useToday } from '../../hooks/useToday';
 import { formatCount } from '../../utils/formatCount';
@@ -25,16 +32,21 @@ function describeDay(
   today: CalendarDate,
 ): string | undefined {
   const { data: dayOfMonth } = dayOfMonthSchema.safeParse(values.dayOfMonth);
-  if (dayOfMonth === undefined || values.isPaused) {
+  if (dayOfMonth === undefined) {
     return undefined;
   }
-  const date = calculateNextDueDate(dayOfMonth, previous, today);
-  if (values.endDate !== null && date > values.endDate) {
+  const nextDueDate = calculateNextDueDate(dayOfMonth, previous, today);
+  // Searching from yesterday includes a payment that is due today.
+  const date = findUpcomingDate(
+    { ...values, dayOfMonth, nextDueDate },
+    addDays(today, -1),
+  );
+  if (date === null) {
     return undefined;
   }
   const text = `${previous ? 'Next' : 'First'} due on ${formatLongDate(date)}.`;
   return dayOfMonth > SHORTEST_MONTH_DAY_COUNT
-    ? `${text} A shorter month uses its last day.`
+    ? `${text} Shorter months use their last day.`
     : text;
 }
 
@@ -52,7 +64,7 @@ function PauseSwitch({ recurringId }: { recurringId: string }): ReactNode {
       title="Pause"
       subtitle={
         dueCount > 0
-          ? `Skips the ${formatCount(dueCount, 'payment')} due now, and each month until you resume.`
+          ? `Skips ${formatCount(dueCount, 'payment')} due now, and each month until you resume.`
           : 'Skips each month until you resume.'
       }
       isOn={field.value}
