@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { openDatabase } from '../src/db/database';
 import type { Settings } from '../src/domain/settings/settings';
 import type { OperationContext } from '../src/operations/operation';
-import { SETTINGS_STORAGE_KEY } from '../src/services/settingsStorage';
-import { PURCHASED_ENTITLEMENT } from './fakeBilling';
 import type { FakeServices } from './fakeServices';
 import { loadScenario, SCENARIO_NAMES } from './scenarios/loadScenario';
+import { seedEntitlement, seedSettings } from './seedStorage';
 
 export interface SeedOptions {
   /** One of `SCENARIO_NAMES`. */
@@ -39,31 +38,4 @@ export async function seedServices(
   if (settings !== undefined) {
     await seedSettings(services, settings);
   }
-}
-
-async function seedEntitlement(
-  { billing, secureStorage }: FakeServices,
-  isPro: boolean,
-): Promise<void> {
-  if (isPro) {
-    billing.entitlement = PURCHASED_ENTITLEMENT;
-    await secureStorage.setItem(
-      'proReceiptId',
-      PURCHASED_ENTITLEMENT.receiptId,
-    );
-  } else {
-    billing.entitlement = { status: 'notPurchased' };
-    await secureStorage.removeItem('proReceiptId');
-  }
-}
-
-async function seedSettings(
-  { keyValueStorage }: FakeServices,
-  settings: Partial<Settings>,
-): Promise<void> {
-  const json = await keyValueStorage.getItem(SETTINGS_STORAGE_KEY);
-  await keyValueStorage.setItem(
-    SETTINGS_STORAGE_KEY,
-    JSON.stringify({ ...JSON.parse(json ?? '{}'), ...settings }),
-  );
 }

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderHoldingDetail } from '../support/holdingFlows';
 import {
   fillFields,
   openTab,
-  renderHoldingDetail,
+  pressButton,
   submitForm,
-} from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
+} from '../support/screenSteps';
 
 test('acceptance check 7: £100 paid into £1,000 and a value of £1,150 is £50 of growth', async () => {
   await renderHoldingDetail([{ name: 'Savings', balancePence: 1_000_00 }], {

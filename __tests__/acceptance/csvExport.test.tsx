@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
 
 const MINUTE_MS = 60_000;
 

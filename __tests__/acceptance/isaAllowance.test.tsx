@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/pressButton';
 import {
   renderAllowances,
   typeContribution,
 } from '../support/renderAllowances';
+import { pressButton } from '../support/screenSteps';
 
 test('acceptance check 4: a £4,000 ISA contribution leaves £16,000', async () => {
   await renderAllowances();

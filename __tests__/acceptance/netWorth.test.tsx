@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { renderHoldingsTab } from '../support/holdingFlows';
 import {
   chooseRadio,
   fillFields,
   openTab,
-  renderHoldingsTab,
+  pressButton,
   submitForm,
-} from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
+} from '../support/screenSteps';
 
 test('acceptance check 2: £5,000 of cash and a £2,000 credit card make a net worth of £3,000', async () => {
   await renderHoldingsTab();

@@ -1,8 +1,5 @@
-import {
-  expectRow,
-  renderHoldingsTab,
-  VODAFONE,
-} from '../support/holdingFlows';
+import { renderHoldingsTab, VODAFONE } from '../support/holdingFlows';
+import { expectLabel } from '../support/screenSteps';
 
 test('acceptance check 6: offline, a stock uses its cached price and shows "Price as of" with the time', async () => {
   const { priceSource } = await renderHoldingsTab([VODAFONE], {
@@ -17,6 +14,6 @@ test('acceptance check 6: offline, a stock uses its cached price and shows "Pric
     },
   });
 
-  await expectRow('Vodafone, 12,000 VOD · Price as of 08:15, £8,640');
+  await expectLabel('Vodafone, 12,000 VOD · Price as of 08:15, £8,640');
   expect(priceSource.requests).toEqual([]);
 });

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { sleep } from '../../dev/sleep';
 import { selectRows } from '../../src/db/bulkRows';
@@ -9,9 +9,9 @@ import { stackRoutes } from '../../src/navigation/routes/stackRoutes';
 import { TabNavigator } from '../../src/navigation/TabNavigator';
 import type { OperationContext } from '../../src/operations/operation';
 import { layOutViews, listVisibleAmounts } from '../support/listVisibleAmounts';
-import { pressButton } from '../support/pressButton';
 import { openSettings } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const ALL_ROUTES_TIMEOUT_MS = 240_000;
 

@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { seedGoal } from '../support/goalFixtures';
-import { pressButton } from '../support/pressButton';
 import {
   renderAllowances,
   typeContribution,
 } from '../support/renderAllowances';
+import { pressButton } from '../support/screenSteps';
 import { createAllowanceSeed } from '../support/seedAllowanceHoldings';
 
 test('a free user sees the paywall card and no figures', async () => {

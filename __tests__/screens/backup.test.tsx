@@ -10,9 +10,9 @@ import {
   openTestBackup,
   PASSPHRASE,
 } from '../support/backupFixtures';
-import { pressButton } from '../support/pressButton';
 import { enableLock, openSettingsRow } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const RESTORED_MESSAGE = 'Your backup is restored.';
 

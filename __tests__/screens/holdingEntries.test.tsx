@@ -2,17 +2,19 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   chooseMenuAction,
-  chooseRadio,
   expectHoldingValue,
-  expectRow,
-  expectText,
-  fillFields,
   renderHoldingDetail,
-  submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
-import { pickDate } from '../support/pickDate';
-import { pressButton } from '../support/pressButton';
+import {
+  chooseRadio,
+  expectLabel,
+  expectText,
+  fillFields,
+  pickDate,
+  pressButton,
+  submitForm,
+} from '../support/screenSteps';
 
 const SAVINGS = { name: 'Savings', balancePence: 1_000_00 };
 const CARD = { name: 'Card', category: 'credit_card', balancePence: 250_00 };
@@ -91,7 +93,7 @@ describe('a payment', () => {
     );
     await submitForm();
 
-    await expectRow(/^Paid in, Today/);
+    await expectLabel(/^Paid in, Today/);
     await expectHoldingValue('£1,000');
   });
 
@@ -110,7 +112,7 @@ describe('a payment', () => {
 
     await recordPayment('250');
 
-    await expectRow('Repayment, Today, −£250');
+    await expectLabel('Repayment, Today, −£250');
     await expectHoldingValue('£0');
   });
 
@@ -154,7 +156,7 @@ describe('a valuation', () => {
     await pickDate('2026-12-11');
     await submitForm();
 
-    await expectRow(
+    await expectLabel(
       'Savings chart: £800 on 11 December 2026 to £1,000 on 11 January 2027',
     );
   });
@@ -169,7 +171,7 @@ describe('an entry', () => {
     await fillFields({ Amount: '100', Note: 'Birthday' });
     await submitForm();
 
-    await expectRow('Paid in, Today · Birthday, +£100');
+    await expectLabel('Paid in, Today · Birthday, +£100');
   });
 
   test('on a stock scales its quantity with a corrected amount', async () => {
@@ -180,7 +182,7 @@ describe('an entry', () => {
     await fillFields({ Amount: '72' });
     await submitForm();
 
-    await expectRow('Paid in, Today, +£72, 100 units');
+    await expectLabel('Paid in, Today, +£72, 100 units');
   });
 
   test('can be deleted by an accessibility action', async () => {
@@ -215,8 +217,8 @@ describe('a transfer', () => {
 
     await pressButton('Back');
 
-    await expectRow(/^Savings, .*, £600$/);
-    await expectRow(/^Tracker, .*, £400$/);
+    await expectLabel(/^Savings, .*, £600$/);
+    await expectLabel(/^Tracker, .*, £400$/);
   });
 
   test('is deleted from both holdings together', async () => {
@@ -226,8 +228,8 @@ describe('a transfer', () => {
     await submitForm('Delete transfer');
     await pressButton('Back');
 
-    await expectRow(/^Savings, .*, £1,000$/);
-    await expectRow(/^Tracker, .*, £0$/);
+    await expectLabel(/^Savings, .*, £1,000$/);
+    await expectLabel(/^Tracker, .*, £0$/);
   });
 });
 
@@ -238,7 +240,7 @@ describe('a holding', () => {
     await chooseMenuAction('Close holding');
     await pressButton('Back');
 
-    await expectRow('Savings, Closed 11 Jan');
+    await expectLabel('Savings, Closed 11 Jan');
   });
 
   test('has its value again after Reopen', async () => {

@@ -3,17 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { seedGoal } from '../support/goalFixtures';
 import {
   chooseMenuAction,
-  chooseRadio,
   expectHoldingValue,
-  expectRow,
-  expectText,
-  fillFields,
   renderHoldingDetail,
   renderHoldingsTab,
-  submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
+import {
+  chooseRadio,
+  expectLabel,
+  expectText,
+  fillFields,
+  pressButton,
+  submitForm,
+} from '../support/screenSteps';
 
 async function renderHoldingForm(categoryLabel, options?) {
   const app = await renderHoldingsTab([], options);
@@ -74,7 +76,7 @@ test('a ticker that cannot be checked saves with "No price yet"', async () => {
   await fillFields({ Name: 'Vodafone', Ticker: 'VOD', Quantity: '10' });
   await submitForm('Add holding');
 
-  await expectRow('Vodafone, 10 VOD · No price yet, £0');
+  await expectLabel('Vodafone, 10 VOD · No price yet, £0');
   await expectText('Vodafone counts as £0 until it has a price.');
 });
 
@@ -105,8 +107,8 @@ test('crypto BNB does not take the price of the share BNB', async () => {
   await fillFields({ Name: 'Coin', Ticker: 'BNB', Quantity: '10' });
   await submitForm('Add holding');
 
-  await expectRow(/^Coin, .*, £5,123$/);
-  await expectRow(/^Share, .*, £124$/);
+  await expectLabel(/^Coin, .*, £5,123$/);
+  await expectLabel(/^Share, .*, £124$/);
 });
 
 test('"Paid in since 6 April" is recorded without changing the value', async () => {
@@ -120,7 +122,7 @@ test('"Paid in since 6 April" is recorded without changing the value', async () 
   await submitForm('Add holding');
   await pressButton(/^Tracker,/);
 
-  await expectRow('Paid in since 6 April, Today · Allowance only, £4,000');
+  await expectLabel('Paid in since 6 April, Today · Allowance only, £4,000');
   await expectHoldingValue('£10,000');
 });
 
@@ -156,5 +158,5 @@ test('Pro with two goals can move a holding to the other goal', async () => {
   await submitForm();
 
   await chooseMenuAction('Edit holding');
-  await expectRow('Goal, Year off');
+  await expectLabel('Goal, Year off');
 });

@@ -1,9 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addTestHolding } from '../support/csvFixtures';
-import { openTab } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
 
 const CSV =
   'Date,Saver,Car loan,Total\nOct-26,800,(500),300\nNov-26,900,(450),450';

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import type { FakeServices } from '../../dev/fakeServices';
-import { pressButton } from '../support/pressButton';
 import {
   enableLock,
   openSettings,
   openSettingsRow,
 } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const LOCK_TITLE = 'Farthing is locked';
 const TWO_MINUTES_MS = 120_000;

@@ -1,15 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/pressButton';
-import { openPlan, renderSaverOnPlan } from '../support/retirementFlows';
+import { renderSaverOnPlan } from '../support/retirementFlows';
+import { chooseRadio, openTab, pressButton } from '../support/screenSteps';
 
-const SIMULATION_WAIT = { timeout: 20_000 };
+const SIMULATION_WAIT_OPTIONS = { timeout: 20_000 };
 
 async function findChanceText() {
   const figure = await screen.findByTestId(
     'success-chance',
     {},
-    SIMULATION_WAIT,
+    SIMULATION_WAIT_OPTIONS,
   );
   return figure.props.children;
 }
@@ -20,15 +20,11 @@ async function renderMonteCarlo(saver?) {
   return app;
 }
 
-async function selectSegment(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 async function expectChance(pattern) {
   await waitFor(
     () =>
       expect(screen.getByTestId('success-chance')).toHaveTextContent(pattern),
-    SIMULATION_WAIT,
+    SIMULATION_WAIT_OPTIONS,
   );
 }
 
@@ -43,7 +39,7 @@ test('the chance is the same after a restart', async () => {
   const firstChance = await findChanceText();
 
   await restartApp();
-  await openPlan();
+  await openTab('Plan');
   await pressButton(/^If markets disappoint/);
 
   expect(await findChanceText()).toBe(firstChance);
@@ -72,32 +68,32 @@ test('cautious investing lowers the chance of a goal that needs luck', async () 
   await renderMonteCarlo();
   const balancedPct = parseInt(await findChanceText(), 10);
 
-  await selectSegment('Cautious');
+  await chooseRadio('Cautious');
 
   await waitFor(
     async () =>
       expect(parseInt(await findChanceText(), 10)).toBeLessThan(balancedPct),
-    SIMULATION_WAIT,
+    SIMULATION_WAIT_OPTIONS,
   );
 });
 
 test('retirement is simulated at the earliest stop age', async () => {
   await renderMonteCarlo();
 
-  await selectSegment('Retirement');
+  await chooseRadio('Retirement');
 
   expect(
     await screen.findByText(
       'If you stop working at 49, your money lasts to 100 in about 5 in 10 markets.',
       {},
-      SIMULATION_WAIT,
+      SIMULATION_WAIT_OPTIONS,
     ),
   ).toBeVisible();
 });
 
 test('retirement without a birth date leads to the Retirement screen', async () => {
   await renderMonteCarlo({ birthDate: null });
-  await selectSegment('Retirement');
+  await chooseRadio('Retirement');
 
   await pressButton('Set up retirement');
 

@@ -1,26 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { turnDial } from '../support/goalGestures';
-import { pickDate } from '../support/pickDate';
 import { renderApp } from '../support/renderApp';
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-async function enterText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
+import { fillFields, pickDate, pressButton } from '../support/screenSteps';
 
 async function completeGoalStep() {
-  await enterText('Target', '100000');
-  await press('Continue');
+  await fillFields({ Target: '100000' });
+  await pressButton('Continue');
   await screen.findByText('A little about you');
 }
 
 async function completeTwoSteps() {
   await completeGoalStep();
-  await press('Continue');
+  await pressButton('Continue');
   await screen.findByText('Add your first holding');
 }
 
@@ -30,22 +22,22 @@ describe('the goal step', () => {
     ['100000001', 'Enter a target between £1 and £100 million'],
   ])('refuses a target of %s', async (text, expectedMessage) => {
     await renderApp();
-    await enterText('Target', text);
-    await press('Continue');
+    await fillFields({ Target: text });
+    await pressButton('Continue');
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('sets a FIRE target to 25 times the yearly spending', async () => {
     await renderApp();
     fireEvent.press(await screen.findByRole('radio', { name: 'FIRE' }));
-    await press('Use my spending');
-    await enterText('Yearly spending', '30k');
+    await pressButton('Use my spending');
+    await fillFields({ 'Yearly spending': '30k' });
     expect(screen.getByText(/target of £750,000/)).toBeOnTheScreen();
   });
 
   test('updates the monthly amount as the dial turns', async () => {
     await renderApp();
-    await enterText('Target', '100000');
+    await fillFields({ Target: '100000' });
     await turnDial(-1 / 3);
     expect(screen.getByText('£1,475 a month')).toBeOnTheScreen();
   });
@@ -69,7 +61,7 @@ describe('the dial', () => {
   });
 
   test('moves one month with the + button', async () => {
-    await press('One month later');
+    await pressButton('One month later');
     expect(await screen.findByText('in 10 years 1 month')).toBeOnTheScreen();
   });
 
@@ -98,7 +90,7 @@ test('the dial triggers a haptic tick for each step', async () => {
 test('Back keeps the input', async () => {
   await renderApp();
   await completeGoalStep();
-  await press('Back');
+  await pressButton('Back');
   expect(await screen.findByLabelText('Target')).toHaveDisplayValue(/100,?000/);
 });
 
@@ -112,11 +104,11 @@ test('quitting at the last step stores no goal', async () => {
 test('finishing stores the date of birth and the growth rate', async () => {
   const { keyValueStorage } = await renderApp();
   await completeGoalStep();
-  await press(/^Date of birth/);
+  await pressButton(/^Date of birth/);
   await pickDate('1990-06-15');
-  await enterText('Growth a year', '3.5');
-  await press('Continue');
-  await press('Skip for now');
+  await fillFields({ 'Growth a year': '3.5' });
+  await pressButton('Continue');
+  await pressButton('Skip for now');
   await screen.findByText('gets you there on time');
   expect(JSON.parse(await keyValueStorage.getItem('settings'))).toMatchObject({
     birthDate: '1990-06-15',
@@ -137,10 +129,10 @@ test('a failed save can be retried with the same input', async () => {
   const { sqlDriver } = await renderApp();
   await completeTwoSteps();
   sqlDriver.failingSqlPattern = /insert into "goals"/i;
-  await press('Skip for now');
+  await pressButton('Skip for now');
   await screen.findByText(/didn’t save/);
   sqlDriver.failingSqlPattern = null;
-  await press('Skip for now');
+  await pressButton('Skip for now');
   expect(await screen.findByText('£648 a month')).toBeOnTheScreen();
 });
 

@@ -2,9 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { type BillingMode, PURCHASED_ENTITLEMENT } from '../../dev/fakeBilling';
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
-import { pressButton } from '../support/pressButton';
 import { renderAllowances } from '../support/renderAllowances';
 import { renderApp } from '../support/renderApp';
+import { expectText, pressButton } from '../support/screenSteps';
 
 const UNLOCK_LABEL = 'Unlock for £14.99';
 
@@ -13,10 +13,6 @@ async function renderPaywall(mode: BillingMode = 'success') {
   app.billing.mode = mode;
   await pressButton('Unlock with Pro');
   return app;
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 const expectPro = () => expectText('Paid in this tax year');

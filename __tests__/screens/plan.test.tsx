@@ -7,10 +7,9 @@ import {
   SLIDER_POSITIONS,
 } from '../support/goalGestures';
 import { renderPlan } from '../support/renderPlan';
+import { pressButton } from '../support/screenSteps';
 
 const getSlider = () => screen.getByLabelText('Monthly amount');
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderWithHolding(holding, options = {}) {
   return renderPlan({
@@ -69,9 +68,9 @@ describe('the slider', () => {
 
   test('extends its range to a typed amount', async () => {
     await renderPlan();
-    await press(/^Type a monthly amount/);
+    await pressButton(/^Type a monthly amount/);
     fireEvent.changeText(await screen.findByLabelText('Each month'), '2.5k');
-    await press('Save');
+    await pressButton('Save');
     expect(await screen.findByText('£2,500')).toBeOnTheScreen();
   });
 });
@@ -102,8 +101,8 @@ test('shows the shortfall at the date when the target is not met', async () => {
 
 test('a new date after a missed one gives a monthly amount again', async () => {
   await renderAtTargetDate(90_000_00);
-  await press('Choose a new date');
-  await press('Save goal');
+  await pressButton('Choose a new date');
+  await pressButton('Save goal');
   expect(await screen.findByText('To get there on time')).toBeOnTheScreen();
 });
 

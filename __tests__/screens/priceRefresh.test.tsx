@@ -3,15 +3,17 @@ import { RefreshControl } from 'react-native';
 
 import {
   expectHoldingValue,
-  expectRow,
-  expectText,
-  fillFields,
   renderHoldingDetail,
   renderHoldingsTab,
-  submitForm,
   VODAFONE,
 } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
+import {
+  expectLabel,
+  expectText,
+  fillFields,
+  pressButton,
+  submitForm,
+} from '../support/screenSteps';
 
 const STALE_DURATION_MS = 16 * 60_000;
 const DELISTED_STOCK = {
@@ -24,7 +26,7 @@ const DELISTED_STOCK = {
 /** The source quotes VOD at `priceGbp`, while the cache still holds 72p. */
 async function renderWithNewPrice(priceGbp, holdings = [VODAFONE]) {
   const app = await renderHoldingsTab(holdings);
-  await expectRow(/^Vodafone, .*, £8,640$/);
+  await expectLabel(/^Vodafone, .*, £8,640$/);
   app.priceSource.setPrice({ kind: 'stock', ticker: 'VOD', priceGbp });
   return app;
 }
@@ -39,7 +41,7 @@ test('a price older than 15 minutes is refreshed on foreground', async () => {
 
   await runInBackground(STALE_DURATION_MS);
 
-  await expectRow(/^Vodafone, .*Price as of 09:57, £9,600$/);
+  await expectLabel(/^Vodafone, .*Price as of 09:57, £9,600$/);
 });
 
 test('a foreground refresh requests only stale prices', async () => {
@@ -51,7 +53,7 @@ test('a foreground refresh requests only stale prices', async () => {
   };
 
   const { priceSource } = await renderHoldingsTab([VODAFONE, unpricedStock]);
-  await expectRow(/^Tesco, .*Price as of/);
+  await expectLabel(/^Tesco, .*Price as of/);
 
   expect(priceSource.requests).toEqual([{ kind: 'stock', ticker: 'TSCO' }]);
 });
@@ -61,7 +63,7 @@ test('a pull refreshes a price that is not stale', async () => {
 
   await pullToRefresh();
 
-  await expectRow(/^Vodafone, .*, £9,600$/);
+  await expectLabel(/^Vodafone, .*, £9,600$/);
 });
 
 test('a failing ticker does not hold up the others', async () => {
@@ -69,7 +71,7 @@ test('a failing ticker does not hold up the others', async () => {
 
   await pullToRefresh();
 
-  await expectRow(/^Vodafone, .*, £9,600$/);
+  await expectLabel(/^Vodafone, .*, £9,600$/);
   await expectText('Couldn’t refresh 1 price.');
 });
 
@@ -77,12 +79,12 @@ test('a refused request is retried at the next foreground', async () => {
   const { priceSource, runInBackground } = await renderWithNewPrice('0.8');
   priceSource.mode = 'refusing';
   await runInBackground(STALE_DURATION_MS);
-  await expectRow(/^Vodafone, .*Price as of 08:15, £8,640$/);
+  await expectLabel(/^Vodafone, .*Price as of 08:15, £8,640$/);
 
   priceSource.mode = 'normal';
   await runInBackground(1_000);
 
-  await expectRow(/^Vodafone, .*, £9,600$/);
+  await expectLabel(/^Vodafone, .*, £9,600$/);
 });
 
 test('a stale price is refreshed when the connection returns', async () => {
@@ -92,7 +94,7 @@ test('a stale price is refreshed when the connection returns', async () => {
 
   await act(async () => connectivity.setConnected(true));
 
-  await expectRow(/^Vodafone, .*, £9,600$/);
+  await expectLabel(/^Vodafone, .*, £9,600$/);
 });
 
 test('a price 100 times the cached one is not applied', async () => {
@@ -101,7 +103,7 @@ test('a price 100 times the cached one is not applied', async () => {
   await pullToRefresh();
 
   await expectText('Check the price of VOD');
-  await expectRow(/^Vodafone, .*, £8,640$/);
+  await expectLabel(/^Vodafone, .*, £8,640$/);
 });
 
 test('a price 100 times the cached one applies once accepted', async () => {
@@ -110,7 +112,7 @@ test('a price 100 times the cached one applies once accepted', async () => {
 
   await pressButton('Use new price');
 
-  await expectRow(/^Vodafone, .*, £864,000$/);
+  await expectLabel(/^Vodafone, .*, £864,000$/);
 });
 
 test('"Keep old price" dismisses the notice and keeps the value', async () => {
@@ -122,7 +124,7 @@ test('"Keep old price" dismisses the notice and keeps the value', async () => {
   await waitFor(() =>
     expect(screen.queryByText('Check the price of VOD')).toBeNull(),
   );
-  await expectRow(/^Vodafone, .*, £8,640$/);
+  await expectLabel(/^Vodafone, .*, £8,640$/);
 });
 
 test('a typed price revalues the holding', async () => {

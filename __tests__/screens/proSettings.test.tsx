@@ -2,9 +2,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { PURCHASED_ENTITLEMENT } from '../../dev/fakeBilling';
 import { seedGoal } from '../support/goalFixtures';
-import { pressButton } from '../support/pressButton';
 import { openSettings } from '../support/privacyFlows';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 async function renderSettings() {
   const app = await renderApp({ seed: seedGoal, isPro: false });

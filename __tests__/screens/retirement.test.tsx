@@ -1,13 +1,12 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pickDate } from '../support/pickDate';
-import { pressButton } from '../support/pressButton';
-import { openPlan, renderSaverOnPlan } from '../support/retirementFlows';
+import { renderSaverOnPlan } from '../support/retirementFlows';
+import {
+  openTab,
+  pickDate,
+  pressButton,
+  toggleSwitch,
+} from '../support/screenSteps';
 
 const SPENDING_LABEL = 'Spending a year in retirement';
 const LOCKED_PENSION_SAVER = {
@@ -27,10 +26,6 @@ async function expectStopAge(text) {
   await waitFor(() =>
     expect(screen.getByTestId('stop-age')).toHaveTextContent(text),
   );
-}
-
-async function toggleSwitch(name) {
-  await userEvent.press(await screen.findByRole('switch', { name }));
 }
 
 async function saveAssumption(label, text) {
@@ -137,7 +132,7 @@ describe('the switches', () => {
     await toggleSwitch(/^Rising prices/);
 
     await restartApp();
-    await openPlan();
+    await openTab('Plan');
 
     expect(await screen.findByText('At this pace, from age 57')).toBeVisible();
   });

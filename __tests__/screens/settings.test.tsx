@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { readSettings } from '../../src/services/settingsStorage';
-import { pickDate } from '../support/pickDate';
-import { pressButton } from '../support/pressButton';
 import { enableLock, openSettingsRow } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pickDate, pressButton } from '../support/screenSteps';
 
 async function renderSetting(title: string, options: RenderAppOptions = {}) {
   const app = await renderApp({ scenario: 'firstDay', ...options });

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { WIDGET_SUMMARY_KEY } from '../../src/config/sharedStorage';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
-import { openSettingsRow, pressButton } from '../support/privacyFlows';
+import { openSettingsRow } from '../support/privacyFlows';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 /** £10,000 towards £100,000 in 120 months, which needs £542.30 a month. */
 const seed = async context => seedHolding(context, await seedGoal(context));

@@ -34,6 +34,6 @@ export async function openTestBackup(
 /** A backup from 4 January 2027 with one holding, "Old savings", of £7,654. */
 export async function createSampleBackup(settings?: Partial<Settings>) {
   const ledger = await createLedgerFixture('2027-01-04');
-  await ledger.add({ name: 'Old savings', balancePence: 7_654_00 });
+  await ledger.addHolding({ name: 'Old savings', balancePence: 7_654_00 });
   return createTestBackup(ledger.context, settings);
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedGoal, seedHolding } from './goalFixtures';
-import { pressButton } from './pressButton';
 import { renderApp, type RenderAppOptions } from './renderApp';
+import { openTab, pressButton } from './screenSteps';
 
 /** 12,000 shares at 72p, which is £8,640, priced at the time of seeding. */
 export const VODAFONE = {
@@ -17,10 +17,6 @@ export const VODAFONE = {
     asOf: '2027-01-11T08:15:00.000Z',
   },
 };
-
-export async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
 
 /** Seeds one goal and `holdings`, each as overrides of `seedHolding`. */
 export async function renderHoldingsTab(
@@ -52,33 +48,9 @@ export async function renderHoldingDetail(
   return app;
 }
 
-export async function fillFields(textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-}
-
-export async function chooseRadio(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-/** Presses the submit button and waits until the form has closed. */
-export async function submitForm(name = 'Save') {
-  await pressButton(name);
-  await waitFor(() => expect(screen.queryByText(name)).toBeNull());
-}
-
 export async function chooseMenuAction(label: string) {
   await pressButton('More actions');
   await pressButton(new RegExp(`^${label}`));
-}
-
-export async function expectRow(label: string | RegExp) {
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-}
-
-export async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 export function expectHoldingValue(text: string) {

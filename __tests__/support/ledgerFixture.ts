@@ -17,24 +17,21 @@ import {
   recordPayment,
   recordValuation,
 } from '../../src/operations/entryOperations';
-import { addGoal } from '../../src/operations/goalOperations';
-import {
-  addHolding,
-  updateHolding,
-} from '../../src/operations/holdingOperations';
+import { updateHolding } from '../../src/operations/holdingOperations';
 import { saveFetchedPrices } from '../../src/operations/priceOperations';
 import { writeDailySnapshot } from '../../src/operations/writeDailySnapshot';
 import { createTestContext } from './createTestContext';
+import { seedGoal, seedHolding } from './goalFixtures';
 
 /** Returns every row of every table, in an order independent of insertion. */
-function dumpDatabase(database: Database) {
+function readAllRows(database: Database) {
   return database.read(async executor => {
-    const dump: Record<string, string[]> = {};
+    const rowsByTable: Record<string, string[]> = {};
     for (const [name, table] of Object.entries(TABLES)) {
       const rows = await selectRows(executor, table);
-      dump[name] = rows.map(row => JSON.stringify(row)).sort();
+      rowsByTable[name] = rows.map(row => JSON.stringify(row)).sort();
     }
-    return dump;
+    return rowsByTable;
   });
 }
 
@@ -44,16 +41,7 @@ export async function createLedgerFixture(firstDate = '2027-01-11') {
     now: toLocalDate(firstDate).toISOString(),
   });
   const { clock, database } = context;
-  const goal = await addGoal(context, {
-    details: {
-      name: 'Retirement',
-      type: 'retirement',
-      targetPence: 100_000_00,
-      targetDate: '2047-01-31',
-      annualSpendPence: null,
-      growthRatePct: null,
-    },
-  });
+  const goal = await seedGoal(context, { targetDate: '2047-01-31' });
   const getToday = () => toCalendarDate(clock.now());
   const getPortfolio = () =>
     database.read(executor => readPortfolio(executor, getToday()));
@@ -62,19 +50,11 @@ export async function createLedgerFixture(firstDate = '2027-01-11') {
   const getEntries = (holdingId: string) =>
     database.read(executor => listEntries(executor, holdingId));
 
-  const add = async (fields: Partial<AddHoldingInput>) => {
-    const input = {
-      name: 'Holding',
-      category: 'cash',
-      wrapper: 'none',
-      isaType: null,
-      goalId: goal.id,
-      countsTowardGoal: true,
-      ...fields,
-    } as AddHoldingInput;
-    return (await addHolding(context, input)).holdingId;
+  const addHolding = async (fields: Partial<AddHoldingInput>) => {
+    const input = { name: 'Holding', balancePence: undefined, ...fields };
+    return (await seedHolding(context, goal, input)).holdingId;
   };
-  const createPayer =
+  const createPaymentRecorder =
     (type: PaymentInput['type']) =>
     (holdingId: string, amountPence: number, fields?: Partial<PaymentInput>) =>
       recordPayment(context, {
@@ -92,29 +72,33 @@ export async function createLedgerFixture(firstDate = '2027-01-11') {
     getPortfolio,
     getHolding,
     getEntries,
-    add,
-    addCash: (balancePence: number) => add({ balancePence }),
+    addHolding,
+    addCash: (balancePence: number) => addHolding({ balancePence }),
     addShares: (quantity: string, ticker = 'VOD') =>
-      add({ category: 'stock', ticker, quantity }),
-    payIn: createPayer('contribution'),
-    takeOut: createPayer('withdrawal'),
-    revalue: (holdingId: string, valuePence: number, date = getToday()) =>
-      recordValuation(context, { holdingId, valuePence, date }),
+      addHolding({ category: 'stock', ticker, quantity }),
+    recordContribution: createPaymentRecorder('contribution'),
+    recordWithdrawal: createPaymentRecorder('withdrawal'),
+    recordValuation: (
+      holdingId: string,
+      valuePence: number,
+      date = getToday(),
+    ) => recordValuation(context, { holdingId, valuePence, date }),
     fetchPrice: (priceGbp: string, ticker = 'VOD', kind: PriceKind = 'stock') =>
       saveFetchedPrices(context, [
         { ticker, kind, priceGbp, asOf: clock.now().toISOString() },
       ]),
-    async update(holdingId: string, changes: Partial<AddHoldingInput>) {
+    async updateHolding(holdingId: string, changes: Partial<AddHoldingInput>) {
       const holding = await getHolding(holdingId);
       const balancePence = holding.valuePence;
       const input = { ...holding, balancePence, ...changes } as AddHoldingInput;
       await updateHolding(context, { ...input, holdingId });
     },
-    async openAppOn(date: string) {
+    /** Moves the clock and writes that day's snapshot, as a launch does. */
+    async setToday(date: string) {
       clock.setNow(toLocalDate(date).toISOString());
       await writeDailySnapshot(context);
     },
-    getValue: async (holdingId: string) =>
+    getValuePence: async (holdingId: string) =>
       (await getHolding(holdingId)).valuePence,
     getEntry: async (holdingId: string, type: Entry['type']) =>
       (await getEntries(holdingId)).find(entry => entry.type === type)!,
@@ -122,7 +106,7 @@ export async function createLedgerFixture(firstDate = '2027-01-11') {
     getChanges: async (holdingId: string) =>
       (await getEntries(holdingId)).map(row => [row.type, row.changePence]),
     /** Returns the net worth chart as pence by date. */
-    async getChart() {
+    async getNetWorthByDate() {
       const points = await database.read(executor =>
         listNetWorthHistory(executor, 'All', getToday()),
       );
@@ -137,6 +121,6 @@ export async function createLedgerFixture(firstDate = '2027-01-11') {
       );
       return snapshots;
     },
-    dump: () => dumpDatabase(database),
+    readAllRows: () => readAllRows(database),
   };
 }

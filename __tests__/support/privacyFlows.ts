@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakeServices';
 import { writeLockFlag } from '../../src/services/lockFlagStorage';
-import { pressButton } from './pressButton';
+import { openTab, pressButton } from './screenSteps';
 
 export function enableLock(services: FakeServices) {
   return writeLockFlag(services.secureStorage, true);
 }
 
 export async function openSettings() {
-  fireEvent.press(await screen.findByLabelText('Settings'));
+  await openTab('Settings');
   await screen.findByText('Privacy mode');
 }
 

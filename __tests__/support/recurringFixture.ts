@@ -37,7 +37,7 @@ export async function createRecurringFixture() {
         listRecurringContributions(executor, holdingId),
       )
     )[0];
-  const resolve = (payments, isConfirmed) =>
+  const resolvePayments = (payments, isConfirmed) =>
     resolveDuePayments(
       context,
       payments.map(payment => createResolution(payment, isConfirmed)),
@@ -47,7 +47,7 @@ export async function createRecurringFixture() {
     ...ledger,
     getDuePayments,
     getRecurring,
-    resolve,
+    resolvePayments,
     addRecurring: (holdingId, overrides = {}) =>
       seedRecurring(context, holdingId, overrides),
     editRecurring: async (holdingId, overrides) =>
@@ -56,7 +56,8 @@ export async function createRecurringFixture() {
         recurringContributionId: (await getRecurring(holdingId)).id,
         details: { ...DEFAULT_DETAILS, ...overrides },
       }),
-    confirmAll: async () => resolve(await getDuePayments(), true),
+    confirmDuePayments: async () =>
+      resolvePayments(await getDuePayments(), true),
     /** Returns one field of each due payment, oldest first. */
     getDueFields: async key =>
       (await getDuePayments()).map(payment => payment[key]),

@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
-import { pressButton } from './pressButton';
 import { renderApp, type RenderAppOptions } from './renderApp';
+import { pressButton } from './screenSteps';
 import { createAllowanceSeed } from './seedAllowanceHoldings';
 
 /** Renders the app on the Allowances tab, by default for a Pro user. */

@@ -1,8 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { setGoalAmounts } from '../../src/operations/goalOperations';
 import { seedGoal, seedHolding } from './goalFixtures';
 import { renderApp } from './renderApp';
+import { openTab } from './screenSteps';
 
 /** Age 40, £100,000 of savings plus £1,000 a month and a £200,000 pension. */
 const DEFAULT_SAVER = {
@@ -13,10 +12,6 @@ const DEFAULT_SAVER = {
   annualSpendPence: 30_000_00 as number | null,
   privacyMode: false,
 };
-
-export async function openPlan() {
-  await userEvent.press(await screen.findByLabelText(/^Plan/));
-}
 
 export async function renderSaverOnPlan(
   overrides: Partial<typeof DEFAULT_SAVER> = {},
@@ -42,6 +37,6 @@ export async function renderSaverOnPlan(
       });
     },
   });
-  await openPlan();
+  await openTab('Plan');
   return app;
 }

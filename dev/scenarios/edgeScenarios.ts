@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH, MAX_TARGET_PENCE } from '../../src/domain/limits';
 import { RETIREMENT_GOAL } from './saverScenarios';
-import type { GoalPlan, Scenario } from './scenario';
+import type { ScenarioGoal, Scenario } from './scenario';
 import { TRENDS } from './trends';
 
-const DEPOSIT_GOAL: GoalPlan = {
+const DEPOSIT_GOAL: ScenarioGoal = {
   name: 'House deposit',
   type: 'house',
   targetPence: 100_000_00,

@@ -8,28 +8,28 @@ const SIZES = {
   typical: {
     yearCount: 3,
     holdingCount: 12,
-    paidInIntervalDayCount: 45,
-    valuedIntervalDayCount: 21,
+    contributionGroupIntervalDayCount: 45,
+    valuationGroupIntervalDayCount: 21,
   },
   large: {
     yearCount: 30,
     holdingCount: 60,
-    paidInIntervalDayCount: 365,
-    valuedIntervalDayCount: 44,
+    contributionGroupIntervalDayCount: 365,
+    valuationGroupIntervalDayCount: 44,
   },
 };
 
 type Size = keyof typeof SIZES;
 type Template = Pick<HoldingPlan, 'name' | 'category' | 'wrapper' | 'trend'>;
 
-const PAID_IN_TEMPLATES: Template[] = [
+const CONTRIBUTION_GROUP_TEMPLATES: Template[] = [
   { name: 'Stocks and shares ISA', category: 'isa_fund', trend: TRENDS.fund },
   { name: 'Work pension', category: 'pension', trend: TRENDS.fund },
   { name: 'Savings account', category: 'cash', trend: TRENDS.interest },
   { name: 'Loan', category: 'loan', trend: TRENDS.interest },
 ];
 
-const VALUED_TEMPLATES: Template[] = [
+const VALUATION_GROUP_TEMPLATES: Template[] = [
   { name: 'Current account', category: 'cash', trend: TRENDS.spending },
   { name: 'Lock-up garage', category: 'property', trend: TRENDS.property },
   { name: 'Credit card', category: 'credit_card', trend: TRENDS.spending },
@@ -42,7 +42,7 @@ function pickCyclically<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
-/** A third are priced, a third are paid into, and a third are only valued. */
+/** Cycles through three groups: priced, with contributions, valuations only. */
 function createHoldingPlan(
   size: Size,
   index: number,
@@ -67,18 +67,20 @@ function createHoldingPlan(
       monthlyPayment,
     };
   }
-  const isPaidIn = index % 3 === 1;
-  const templates = isPaidIn ? PAID_IN_TEMPLATES : VALUED_TEMPLATES;
+  const hasContributions = index % 3 === 1;
+  const templates = hasContributions
+    ? CONTRIBUTION_GROUP_TEMPLATES
+    : VALUATION_GROUP_TEMPLATES;
   const template = pickCyclically(templates, groupIndex);
   return {
     ...template,
     name: `${template.name} ${Math.floor(groupIndex / templates.length) + 1}`,
     valuePence,
-    monthlyPayment: isPaidIn ? monthlyPayment : undefined,
+    monthlyPayment: hasContributions ? monthlyPayment : undefined,
     valuations: {
-      intervalDayCount: isPaidIn
-        ? SIZES[size].paidInIntervalDayCount
-        : SIZES[size].valuedIntervalDayCount,
+      intervalDayCount: hasContributions
+        ? SIZES[size].contributionGroupIntervalDayCount
+        : SIZES[size].valuationGroupIntervalDayCount,
       lastDaysAgo: Math.floor(random() * 20),
     },
   };

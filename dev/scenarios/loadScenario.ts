@@ -1,8 +1,7 @@
 import { openDatabase } from '../../src/db/database';
 import { addMonths, toCalendarDate } from '../../src/domain/calendarDate';
-import { SETTINGS_STORAGE_KEY } from '../../src/services/settingsStorage';
-import { PURCHASED_ENTITLEMENT } from '../fakeBilling';
 import type { FakeServices } from '../fakeServices';
+import { seedEntitlement, seedSettings } from '../seedStorage';
 import {
   EMPTY_SCENARIO,
   EXTREME_SCENARIO,
@@ -54,16 +53,9 @@ export async function loadScenario(
   if (scenario.age !== undefined) {
     const ageInMonths = scenario.age * 12 + MONTHS_SINCE_BIRTHDAY;
     const birthDate = addMonths(toCalendarDate(clock.now()), -ageInMonths);
-    await services.keyValueStorage.setItem(
-      SETTINGS_STORAGE_KEY,
-      JSON.stringify({ birthDate }),
-    );
+    await seedSettings(services, { birthDate });
   }
   if (scenario.isPro) {
-    services.billing.entitlement = PURCHASED_ENTITLEMENT;
-    await services.secureStorage.setItem(
-      'proReceiptId',
-      PURCHASED_ENTITLEMENT.receiptId,
-    );
+    await seedEntitlement(services, true);
   }
 }

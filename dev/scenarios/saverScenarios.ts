@@ -1,7 +1,7 @@
-import type { GoalPlan, HoldingPlan, Scenario } from './scenario';
+import type { ScenarioGoal, HoldingPlan, Scenario } from './scenario';
 import { TRENDS } from './trends';
 
-export const RETIREMENT_GOAL: GoalPlan = {
+export const RETIREMENT_GOAL: ScenarioGoal = {
   name: 'Retire early',
   type: 'retirement',
   targetPence: 750_000_00,

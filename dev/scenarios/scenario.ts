@@ -5,7 +5,7 @@ import type { Category, IsaType, Wrapper } from '../../src/domain/holding';
 /** Dates are relative to today, so that a scenario suits any clock. */
 export interface Scenario {
   /** The first is the default goal of every holding. */
-  goals: GoalPlan[];
+  goals: ScenarioGoal[];
   holdings: HoldingPlan[];
   transfers?: TransferPlan[];
   recurringContributions?: RecurringPlan[];
@@ -17,7 +17,7 @@ export interface Scenario {
   isPro?: boolean;
 }
 
-export interface GoalPlan {
+export interface ScenarioGoal {
   name: string;
   type: GoalType;
   targetPence: number;

@@ -151,7 +151,7 @@ async function writePricedHolding(
     timeline.getDate(openedDaysAgo),
   );
 
-  // Stands in for the prices that the app would have fetched on each day.
+  // Simulates the prices that the app would have fetched on each day.
   const ledger = await loadLedger(session, holdingId);
   const laterDaysAgo = timeline.marketDaysAgo.filter(
     day => day < openedDaysAgo,

@@ -13,7 +13,11 @@ async function createFixture() {
   return {
     context,
     ...(await seedAllowanceHoldings(context)),
-    contribute: (holdingId: string, amountPence: number, date = '2027-01-11') =>
+    recordContribution: (
+      holdingId: string,
+      amountPence: number,
+      date = '2027-01-11',
+    ) =>
       recordPayment(context, {
         type: 'contribution',
         holdingId,
@@ -40,8 +44,9 @@ test('opening balances use no allowance', async () => {
 });
 
 test('a closed holding keeps the allowance that it used', async () => {
-  const { context, isaId, contribute, getIsaUsedPence } = await createFixture();
-  await contribute(isaId, 4_000_00);
+  const { context, isaId, recordContribution, getIsaUsedPence } =
+    await createFixture();
+  await recordContribution(isaId, 4_000_00);
 
   await closeHolding(context, { holdingId: isaId });
 
@@ -64,10 +69,10 @@ test('an ISA transfer uses no allowance after its source is deleted', async () =
 });
 
 test('an excluded entry is left out of the totals', async () => {
-  const { isaId, contribute, listEntries, getIsaUsedPence } =
+  const { isaId, recordContribution, listEntries, getIsaUsedPence } =
     await createFixture();
-  await contribute(isaId, 100_00);
-  await contribute(isaId, 4_000_00);
+  await recordContribution(isaId, 100_00);
+  await recordContribution(isaId, 4_000_00);
 
   const [latestEntry] = await listEntries();
 
@@ -75,10 +80,10 @@ test('an excluded entry is left out of the totals', async () => {
 });
 
 test('the entries are those of the tax year, newest first', async () => {
-  const { isaId, contribute, listEntries } = await createFixture();
-  await contribute(isaId, 100_00, '2026-12-01');
-  await contribute(isaId, 100_00, '2026-04-06');
-  await contribute(isaId, 100_00, '2026-04-05');
+  const { isaId, recordContribution, listEntries } = await createFixture();
+  await recordContribution(isaId, 100_00, '2026-12-01');
+  await recordContribution(isaId, 100_00, '2026-04-06');
+  await recordContribution(isaId, 100_00, '2026-04-05');
 
   const entries = await listEntries();
 
@@ -89,9 +94,9 @@ test('the entries are those of the tax year, newest first', async () => {
 });
 
 test('the entries leave out holdings without a wrapper', async () => {
-  const { cashId, contribute, listEntries } = await createFixture();
+  const { cashId, recordContribution, listEntries } = await createFixture();
 
-  await contribute(cashId, 100_00);
+  await recordContribution(cashId, 100_00);
 
   expect(await listEntries()).toEqual([]);
 });

@@ -27,7 +27,7 @@ test.each(["'); DROP TABLE holdings; --", '{"a": "\\n"}', '007', 'Café 🏠'])(
   async name => {
     const ledger = await createLedgerFixture();
 
-    const holdingId = await ledger.add({ name, balancePence: 0 });
+    const holdingId = await ledger.addHolding({ name, balancePence: 0 });
 
     expect((await ledger.getHolding(holdingId)).name).toBe(name);
   },

@@ -25,16 +25,19 @@ function readBreakdown(ledger, startDate, endDate = ledger.getToday()) {
 /** Adds a holding of £1,000 on the first date and moves to the second. */
 async function createLedgerWithHolding(category = 'cash') {
   const ledger = await createLedgerFixture(FIRST_DATE);
-  const holdingId = await ledger.add({ category, balancePence: 1_000_00 });
-  await ledger.openAppOn(SECOND_DATE);
+  const holdingId = await ledger.addHolding({
+    category,
+    balancePence: 1_000_00,
+  });
+  await ledger.setToday(SECOND_DATE);
   return { ledger, holdingId };
 }
 
 test('an opening value, a payment and a valuation on one day are told apart', async () => {
   const ledger = await createLedgerFixture();
   const holdingId = await ledger.addCash(1_000_00);
-  await ledger.payIn(holdingId, 100_00);
-  await ledger.revalue(holdingId, 1_150_00);
+  await ledger.recordContribution(holdingId, 100_00);
+  await ledger.recordValuation(holdingId, 1_150_00);
 
   expect(await readBreakdown(ledger, null)).toMatchObject({
     addedPence: 1_000_00,
@@ -47,7 +50,7 @@ test('a transfer followed by closing the empty holding moves nothing', async () 
   const ledger = await createLedgerFixture(FIRST_DATE);
   const fromHoldingId = await ledger.addCash(10_000_00);
   const toHoldingId = await ledger.addCash(0);
-  await ledger.openAppOn(SECOND_DATE);
+  await ledger.setToday(SECOND_DATE);
   await recordTransfer(ledger.context, {
     fromHoldingId,
     toHoldingId,
@@ -70,7 +73,7 @@ test('a new debt is a negative addition', async () => {
 
 test('a repayment is a positive contribution', async () => {
   const { ledger, holdingId } = await createLedgerWithHolding('loan');
-  await ledger.payIn(holdingId, 200_00);
+  await ledger.recordContribution(holdingId, 200_00);
 
   expect(await readBreakdown(ledger, SECOND_DATE)).toMatchObject({
     ...NO_MOVEMENT,
@@ -80,7 +83,7 @@ test('a repayment is a positive contribution', async () => {
 
 test('a closed holding is removed at its last value', async () => {
   const { ledger, holdingId } = await createLedgerWithHolding();
-  await ledger.revalue(holdingId, 1_200_00);
+  await ledger.recordValuation(holdingId, 1_200_00);
   await closeHolding(ledger.context, { holdingId });
 
   expect(await readBreakdown(ledger, SECOND_DATE)).toMatchObject({
@@ -91,7 +94,7 @@ test('a closed holding is removed at its last value', async () => {
 
 test('a deleted holding is removed at its baseline value', async () => {
   const { ledger, holdingId } = await createLedgerWithHolding();
-  await ledger.revalue(holdingId, 1_200_00);
+  await ledger.recordValuation(holdingId, 1_200_00);
   await deleteHolding(ledger.context, { holdingId });
 
   expect(await readBreakdown(ledger, SECOND_DATE)).toMatchObject({
@@ -104,7 +107,7 @@ test('a first price is an addition and a later price is growth', async () => {
   const ledger = await createLedgerFixture(FIRST_DATE);
   await ledger.addShares('100');
   await ledger.fetchPrice('2');
-  await ledger.openAppOn(SECOND_DATE);
+  await ledger.setToday(SECOND_DATE);
   await ledger.fetchPrice('1.5');
 
   expect(await readBreakdown(ledger, null)).toMatchObject({
@@ -115,7 +118,7 @@ test('a first price is an addition and a later price is growth', async () => {
 
 test('a higher cash balance is not investment growth', async () => {
   const { ledger, holdingId } = await createLedgerWithHolding();
-  await ledger.revalue(holdingId, 3_000_00);
+  await ledger.recordValuation(holdingId, 3_000_00);
 
   const { growthPenceBySource } = await readBreakdown(ledger, SECOND_DATE);
   expect(growthPenceBySource).toMatchObject({ cash: 2_000_00, investments: 0 });
@@ -123,7 +126,7 @@ test('a higher cash balance is not investment growth', async () => {
 
 test('entries after the period are left out', async () => {
   const { ledger, holdingId } = await createLedgerWithHolding();
-  await ledger.payIn(holdingId, 200_00);
+  await ledger.recordContribution(holdingId, 200_00);
 
   expect(await readBreakdown(ledger, null, FIRST_DATE)).toMatchObject({
     contributionsPence: 0,
@@ -132,22 +135,22 @@ test('entries after the period are left out', async () => {
 });
 
 const ACTIONS = {
-  payIn: (ledger, { holdingId, pence, date }) =>
-    ledger.payIn(holdingId, pence, { date }),
-  takeOut: (ledger, { holdingId, pence, date }) =>
-    ledger.takeOut(holdingId, pence, { date }),
-  revalue: (ledger, { holdingId, pence, date }) =>
-    ledger.revalue(holdingId, pence, date),
+  recordContribution: (ledger, { holdingId, pence, date }) =>
+    ledger.recordContribution(holdingId, pence, { date }),
+  recordWithdrawal: (ledger, { holdingId, pence, date }) =>
+    ledger.recordWithdrawal(holdingId, pence, { date }),
+  recordValuation: (ledger, { holdingId, pence, date }) =>
+    ledger.recordValuation(holdingId, pence, date),
   fetchPrice: (ledger, { pence }) => ledger.fetchPrice(`1.${pence}`),
-  close: (ledger, input) => closeHolding(ledger.context, input),
-  delete: (ledger, input) => deleteHolding(ledger.context, input),
+  closeHolding: (ledger, input) => closeHolding(ledger.context, input),
+  deleteHolding: (ledger, input) => deleteHolding(ledger.context, input),
 };
 
 const commandArbitrary = fc.record({
   action: fc.constantFrom(
     ...Object.keys(ACTIONS),
-    'payIn',
-    'revalue',
+    'recordContribution',
+    'recordValuation',
     'fetchPrice',
   ),
   holdingIndex: fc.nat(3),
@@ -161,11 +164,11 @@ async function createRandomLedger(commands) {
   const holdingIds = [
     await ledger.addCash(1_000_00),
     await ledger.addShares('300'),
-    await ledger.add({ category: 'loan', balancePence: 5_000_00 }),
-    await ledger.add({ category: 'property', balancePence: 2_000_00 }),
+    await ledger.addHolding({ category: 'loan', balancePence: 5_000_00 }),
+    await ledger.addHolding({ category: 'property', balancePence: 2_000_00 }),
   ];
   for (const command of commands) {
-    await ledger.openAppOn(addDays(ledger.getToday(), command.elapsedDayCount));
+    await ledger.setToday(addDays(ledger.getToday(), command.elapsedDayCount));
     const holdingId = holdingIds[command.holdingIndex];
     const date = addDays(ledger.getToday(), -command.backdatedDayCount);
     await ACTIONS[command.action](ledger, {

@@ -8,7 +8,7 @@ import { TABLES } from './schema';
 const CREATE_NOTES = ['CREATE TABLE notes (body TEXT)'];
 const INSERT_NOTE = sql`INSERT INTO notes VALUES ('kept')`;
 
-const query = (database, statement) =>
+const queryRows = (database, statement) =>
   database.read(executor => executor.values(statement));
 
 describe.each(Object.values(TABLES).map(getTableConfig))(
@@ -22,7 +22,7 @@ describe.each(Object.values(TABLES).map(getTableConfig))(
     test('has the columns of the drizzle schema', async () => {
       const keyColumns = config.primaryKeys[0]?.columns ?? [];
       expect(
-        await query(
+        await queryRows(
           database,
           sql`SELECT name, lower(type), "notnull", pk > 0
             FROM pragma_table_info(${config.name})`,
@@ -40,7 +40,7 @@ describe.each(Object.values(TABLES).map(getTableConfig))(
     });
 
     test('has the indexes of the drizzle schema', async () => {
-      const rows = await query(
+      const rows = await queryRows(
         database,
         sql`SELECT list.name, group_concat(info.name)
           FROM pragma_index_list(${config.name}) AS list,
@@ -56,7 +56,7 @@ describe.each(Object.values(TABLES).map(getTableConfig))(
 
     test('has the foreign keys of the drizzle schema', async () => {
       expect(
-        await query(
+        await queryRows(
           database,
           sql`SELECT "from", "table", lower(on_delete)
             FROM pragma_foreign_key_list(${config.name})`,
@@ -75,33 +75,35 @@ describe.each(Object.values(TABLES).map(getTableConfig))(
 test.each(['foreign_keys', 'secure_delete'])('%s is on', async pragma => {
   const database = await openDatabase(createBetterSqliteDriver());
 
-  expect(await query(database, sql.raw(`PRAGMA ${pragma}`))).toEqual([[1]]);
+  expect(await queryRows(database, sql.raw(`PRAGMA ${pragma}`))).toEqual([[1]]);
 });
 
 test('an upgrade runs only the new migrations and keeps the rows', async () => {
   const driver = createBetterSqliteDriver();
-  await query(await openDatabase(driver, [CREATE_NOTES]), INSERT_NOTE);
+  await queryRows(await openDatabase(driver, [CREATE_NOTES]), INSERT_NOTE);
 
   const database = await openDatabase(driver, [
     CREATE_NOTES,
     ['ALTER TABLE notes ADD COLUMN title TEXT'],
   ]);
 
-  expect(await query(database, sql`SELECT * FROM notes`)).toEqual([
+  expect(await queryRows(database, sql`SELECT * FROM notes`)).toEqual([
     ['kept', null],
   ]);
 });
 
 test('a failed migration leaves the earlier version intact', async () => {
   const driver = createBetterSqliteDriver();
-  await query(await openDatabase(driver, [CREATE_NOTES]), INSERT_NOTE);
+  await queryRows(await openDatabase(driver, [CREATE_NOTES]), INSERT_NOTE);
 
   await expect(
     openDatabase(driver, [CREATE_NOTES, ['DELETE FROM notes', 'INVALID']]),
   ).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
 
   const database = await openDatabase(driver, [CREATE_NOTES]);
-  expect(await query(database, sql`SELECT * FROM notes`)).toEqual([['kept']]);
+  expect(await queryRows(database, sql`SELECT * FROM notes`)).toEqual([
+    ['kept'],
+  ]);
 });
 
 test('a database from a newer version is refused', async () => {
@@ -125,5 +127,7 @@ test('a rollback does not take a concurrent write with it', async () => {
     database.transaction(executor => executor.run(INSERT_NOTE)),
   ]);
 
-  expect(await query(database, sql`SELECT * FROM notes`)).toEqual([['kept']]);
+  expect(await queryRows(database, sql`SELECT * FROM notes`)).toEqual([
+    ['kept'],
+  ]);
 });

@@ -64,9 +64,12 @@ test('the history is empty without snapshots', async () => {
 test("a debt's history is positive and starts at its first entry", async () => {
   const ledger = await createLedgerFixture('2027-01-01');
   await ledger.addCash(100_00);
-  await ledger.openAppOn('2027-01-05');
-  const loanId = await ledger.add({ category: 'loan', balancePence: 900_00 });
-  await ledger.openAppOn(TODAY);
+  await ledger.setToday('2027-01-05');
+  const loanId = await ledger.addHolding({
+    category: 'loan',
+    balancePence: 900_00,
+  });
+  await ledger.setToday(TODAY);
 
   const points = await ledger.context.database.read(executor =>
     listHoldingHistory(executor, loanId, 'All', TODAY),

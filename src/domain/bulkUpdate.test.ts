@@ -69,7 +69,9 @@ test.each([
   },
 );
 
-test('a dismissal ends after a month', () => {
-  expect(isStalePromptDismissed('2027-01-11', '2027-02-10')).toBe(true);
-  expect(isStalePromptDismissed('2027-01-11', '2027-02-11')).toBe(false);
+test.each([
+  ['2027-02-10', true],
+  ['2027-02-11', false],
+])('on %s, a dismissal from 11 January is active: %s', (today, expected) => {
+  expect(isStalePromptDismissed('2027-01-11', today)).toBe(expected);
 });

@@ -10,7 +10,10 @@ beforeEach(async () => {
 });
 
 async function addLoanWithRepayments(balancePence) {
-  const holdingId = await fixture.add({ category: 'loan', balancePence });
+  const holdingId = await fixture.addHolding({
+    category: 'loan',
+    balancePence,
+  });
   await fixture.addRecurring(holdingId);
   return holdingId;
 }
@@ -19,25 +22,25 @@ describe('repayments', () => {
   test('stop at what is owed', async () => {
     await addLoanWithRepayments(150_00);
 
-    await fixture.openAppOn('2027-04-25');
+    await fixture.setToday('2027-04-25');
 
     expect(await fixture.getDueFields('amountPence')).toEqual([100_00, 50_00]);
   });
 
   test('leave enough for a later repayment', async () => {
     const holdingId = await addLoanWithRepayments(150_00);
-    await fixture.openAppOn('2027-01-25');
+    await fixture.setToday('2027-01-25');
 
-    await fixture.payIn(holdingId, 120_00);
+    await fixture.recordContribution(holdingId, 120_00);
 
     expect(await fixture.getDueFields('amountPence')).toEqual([30_00]);
   });
 
   test('start again from a later balance', async () => {
     const holdingId = await addLoanWithRepayments(40_00);
-    await fixture.openAppOn('2027-02-25');
+    await fixture.setToday('2027-02-25');
 
-    await fixture.revalue(holdingId, 900_00, '2027-02-01');
+    await fixture.recordValuation(holdingId, 900_00, '2027-02-01');
 
     expect(await fixture.getDueFields('amountPence')).toEqual([40_00, 100_00]);
   });
@@ -53,16 +56,16 @@ describe('repayments', () => {
           fixture = await createRecurringFixture();
           const holdingId = await addLoanWithRepayments(openingPence);
           await fixture.addRecurring(holdingId, { dayOfMonth: 11 });
-          await fixture.openAppOn('2027-05-25');
+          await fixture.setToday('2027-05-25');
           for (const [dayCount, valuePence] of valuations) {
-            await fixture.revalue(
+            await fixture.recordValuation(
               holdingId,
               valuePence,
               addDays('2027-01-11', dayCount),
             );
           }
 
-          await fixture.confirmAll();
+          await fixture.confirmDuePayments();
 
           expect(await fixture.getDuePayments()).toEqual([]);
         },
@@ -78,7 +81,7 @@ describe('possible duplicates', () => {
   beforeEach(async () => {
     holdingId = await fixture.addCash(1_000_00);
     await fixture.addRecurring(holdingId);
-    await fixture.openAppOn('2027-03-25');
+    await fixture.setToday('2027-03-25');
   });
 
   test.each([
@@ -86,13 +89,13 @@ describe('possible duplicates', () => {
     [100_00, [false, false, true]],
     [300_00, [true, true, true]],
   ])('%i pence paid in today flags %j', async (amountPence, expected) => {
-    await fixture.payIn(holdingId, amountPence);
+    await fixture.recordContribution(holdingId, amountPence);
 
     expect(await fixture.getDueFields('isPossibleDuplicate')).toEqual(expected);
   });
 
   test('an entry does not flag a payment that fell due after it', async () => {
-    await fixture.payIn(holdingId, 500_00, { date: '2027-01-21' });
+    await fixture.recordContribution(holdingId, 500_00, { date: '2027-01-21' });
 
     expect(await fixture.getDueFields('isPossibleDuplicate')).toEqual([
       true,
@@ -103,7 +106,10 @@ describe('possible duplicates', () => {
 
   test('another schedule’s confirmed payment flags nothing', async () => {
     await fixture.addRecurring(holdingId, { dayOfMonth: 25 });
-    await fixture.resolve([(await fixture.getDuePayments()).pop()], true);
+    await fixture.resolvePayments(
+      [(await fixture.getDuePayments()).pop()],
+      true,
+    );
 
     expect(await fixture.getDueFields('isPossibleDuplicate')).toEqual([
       false,
@@ -116,9 +122,9 @@ describe('possible duplicates', () => {
     const sharesId = await fixture.addShares('100');
     await fixture.fetchPrice('2');
     await fixture.addRecurring(sharesId, { dayOfMonth: 26 });
-    await fixture.openAppOn('2027-03-27');
+    await fixture.setToday('2027-03-27');
 
-    await fixture.update(sharesId, { quantity: '150' });
+    await fixture.updateHolding(sharesId, { quantity: '150' });
 
     expect((await fixture.getDuePayments()).pop().isPossibleDuplicate).toBe(
       true,

@@ -31,7 +31,11 @@ describe('calculateIncomeTaxPence', () => {
 });
 
 describe('calculateGrossWithdrawalPence', () => {
-  function grossUp(netPence, capLeftPence, otherIncomePence = 0) {
+  function calculateRoundedGrossPence(
+    netPence,
+    capLeftPence,
+    otherIncomePence = 0,
+  ) {
     const tax = createWithdrawalTax(otherIncomePence, REST_OF_UK);
     return Math.round(
       calculateGrossWithdrawalPence(netPence, capLeftPence, tax),
@@ -39,27 +43,33 @@ describe('calculateGrossWithdrawalPence', () => {
   }
 
   test('withdraws £32,336.47 for £30,000 after tax', () => {
-    expect(grossUp(30_000_00, FULL_CAP_PENCE)).toBe(32_336_47);
+    expect(calculateRoundedGrossPence(30_000_00, FULL_CAP_PENCE)).toBe(
+      32_336_47,
+    );
   });
 
   test('adds no tax while the taxable share is within the allowance', () => {
-    expect(grossUp(16_760_00, FULL_CAP_PENCE)).toBe(16_760_00);
+    expect(calculateRoundedGrossPence(16_760_00, FULL_CAP_PENCE)).toBe(
+      16_760_00,
+    );
   });
 
   test('taxes from the first penny once other income uses the allowance', () => {
-    expect(grossUp(8_500_00, FULL_CAP_PENCE, 12_570_00)).toBe(10_000_00);
+    expect(
+      calculateRoundedGrossPence(8_500_00, FULL_CAP_PENCE, 12_570_00),
+    ).toBe(10_000_00);
   });
 
   test('takes only the remaining cap free of tax', () => {
-    expect(grossUp(30_000_00, 1_000_00)).toBe(34_107_50);
+    expect(calculateRoundedGrossPence(30_000_00, 1_000_00)).toBe(34_107_50);
   });
 
   test('taxes the whole withdrawal once the cap is used', () => {
-    expect(grossUp(30_000_00, 0)).toBe(34_357_50);
+    expect(calculateRoundedGrossPence(30_000_00, 0)).toBe(34_357_50);
   });
 
   test('covers the 60% marginal rate of the allowance taper', () => {
-    expect(grossUp(4_000_00, 0, 100_000_00)).toBe(10_000_00);
+    expect(calculateRoundedGrossPence(4_000_00, 0, 100_000_00)).toBe(10_000_00);
   });
 });
 

@@ -21,7 +21,7 @@ function expectWithinPct(actual, expected, tolerancePct) {
 }
 
 describe('simulateRetirementPaths', () => {
-  function simulate(overrides) {
+  function simulatePaths(overrides) {
     return simulateRetirementPaths({
       ...AGE_40_INPUTS,
       ...OPTIONS,
@@ -61,16 +61,22 @@ describe('simulateRetirementPaths', () => {
   });
 
   test('the same seed gives the same result', () => {
-    expect(simulate({})).toEqual(simulate({}));
+    expect(simulatePaths({})).toEqual(simulatePaths({}));
   });
 
   test('another seed gives other paths', () => {
-    expect(simulate({ seed: 8 }).bands).not.toEqual(simulate({}).bands);
+    expect(simulatePaths({ seed: 8 }).bands).not.toEqual(
+      simulatePaths({}).bands,
+    );
   });
 
   test('an untouched balance has the percentiles of a lognormal', () => {
     const inputs = createInputs({ currentAge: 40, savingsPence: 100_000_00 });
-    const { bands } = simulate({ ...inputs, stopAge: 99, pathCount: 5_000 });
+    const { bands } = simulatePaths({
+      ...inputs,
+      stopAge: 99,
+      pathCount: 5_000,
+    });
     const medianPence = 100_000_00 * 1.05 ** 25;
     const spread = Math.exp(Z_90 * 0.12 * Math.sqrt(25));
 
@@ -81,7 +87,10 @@ describe('simulateRetirementPaths', () => {
 
   test('the success rate matches a simulation with independent draws', () => {
     // A separate Box-Muller simulation of 1,000,000 paths gives 0.502.
-    expect(simulate({ pathCount: 5_000 }).successRate).toBeCloseTo(0.502, 1.5);
+    expect(simulatePaths({ pathCount: 5_000 }).successRate).toBeCloseTo(
+      0.502,
+      1.5,
+    );
   });
 });
 
@@ -108,7 +117,7 @@ describe('findConfidentStopAgeInSlices', () => {
 });
 
 describe('simulateGoalPathsInSlices', () => {
-  function simulate(overrides) {
+  function simulatePaths(overrides) {
     return runToCompletion(
       simulateGoalPathsInSlices({
         targetPence: 100_000_00,
@@ -123,23 +132,25 @@ describe('simulateGoalPathsInSlices', () => {
   }
 
   test('zero volatility gives the projected amount', () => {
-    expect(simulate({ volatilityPct: 0 }).bands.at(-1).p50Pence).toBe(
+    expect(simulatePaths({ volatilityPct: 0 }).bands.at(-1).p50Pence).toBe(
       77_181_58,
     );
   });
 
   test('zero volatility needs the required monthly amount', () => {
-    expect(simulate({ volatilityPct: 0 }).confidentMonthlyPence).toBe(647_83);
+    expect(simulatePaths({ volatilityPct: 0 }).confidentMonthlyPence).toBe(
+      647_83,
+    );
   });
 
   test('the confident monthly amount succeeds 9 times in 10', () => {
-    const monthlyPence = simulate({}).confidentMonthlyPence;
+    const monthlyPence = simulatePaths({}).confidentMonthlyPence;
 
-    expect(simulate({ monthlyPence }).successRate).toBe(0.9);
+    expect(simulatePaths({ monthlyPence }).successRate).toBe(0.9);
   });
 
   test('a final part year has a proportionate variance', () => {
-    const { bands } = simulate({
+    const { bands } = simulatePaths({
       currentPence: 10_000_00,
       monthlyPence: 0,
       monthCount: 15,
@@ -151,6 +162,6 @@ describe('simulateGoalPathsInSlices', () => {
   });
 
   test('refuses a goal that is already due', () => {
-    expect(() => simulate({ monthCount: 0 })).toThrow(RangeError);
+    expect(() => simulatePaths({ monthCount: 0 })).toThrow(RangeError);
   });
 });

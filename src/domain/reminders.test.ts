@@ -2,7 +2,7 @@ import {
   createFlow,
   SIPP,
   STANDARD_ISA,
-} from '../../__tests__/support/allowanceFlows';
+} from '../../__tests__/support/allowanceFixtures';
 import { summariseAllowances } from './allowances/allowanceSummary';
 import type { AllowanceFlow } from './allowances/allowanceUsage';
 import { listAllowanceReminders, listMonthlyReminders } from './reminders';

@@ -2,7 +2,7 @@ import { createInputs } from '../../__tests__/support/retirementFixtures';
 import { projectRetirement } from './retirement';
 import { summariseShortfalls } from './retirementShortfall';
 
-function summarise(overrides) {
+function summariseStopAt55(overrides) {
   const inputs = createInputs({
     currentAge: 55,
     growthRatePct: 0,
@@ -12,14 +12,14 @@ function summarise(overrides) {
 }
 
 test('a funded plan has no shortfall', () => {
-  expect(summarise({ savingsPence: 1e9 })).toEqual({
+  expect(summariseStopAt55({ savingsPence: 1e9 })).toEqual({
     whileLocked: null,
     depletionAge: null,
   });
 });
 
 test('totals the years before a pension is accessible', () => {
-  expect(summarise({ pensionPence: 1e9 }).whileLocked).toEqual({
+  expect(summariseStopAt55({ pensionPence: 1e9 }).whileLocked).toEqual({
     firstAge: 55,
     totalPence: 60_000_00,
     lockedBalance: 'pension',
@@ -31,10 +31,10 @@ test('names the Lifetime ISA when it ends the shortfall', () => {
   const lifetimeIsa = { balancePence: 1e9, accessAge: 60 };
 
   expect(
-    summarise({ pensionPence: 30_000_00, lifetimeIsa }).whileLocked,
+    summariseStopAt55({ pensionPence: 30_000_00, lifetimeIsa }).whileLocked,
   ).toMatchObject({ lockedBalance: 'lifetimeIsa', accessAge: 60 });
 });
 
 test('reports the age at which an unlocked pension runs out', () => {
-  expect(summarise({ pensionPence: 300_000_00 }).depletionAge).toBe(67);
+  expect(summariseStopAt55({ pensionPence: 300_000_00 }).depletionAge).toBe(67);
 });

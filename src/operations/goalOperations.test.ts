@@ -72,7 +72,7 @@ describe('addGoal', () => {
 });
 
 describe('updateGoal', () => {
-  const update = overrides =>
+  const updateDetails = overrides =>
     updateGoal(context, {
       goalId: goal.id,
       details: { ...GOAL_DETAILS, ...overrides },
@@ -80,32 +80,32 @@ describe('updateGoal', () => {
 
   test('accepts a past date that is unchanged', async () => {
     context.clock.setNow('2040-01-01T12:00:00Z');
-    await update({ name: 'Renamed' });
+    await updateDetails({ name: 'Renamed' });
     expect(await readGoals()).toMatchObject([{ name: 'Renamed' }]);
   });
 
   test('rejects a date changed to the current month', async () => {
-    await expect(update({ targetDate: '2027-01-20' })).rejects.toThrow(
+    await expect(updateDetails({ targetDate: '2027-01-20' })).rejects.toThrow(
       'targetDate must be 1 to 840 months after 2027-01-11',
     );
   });
 
   test('stops counting a pension when the type becomes house', async () => {
     await insertHolding('pension');
-    await update({ type: 'house' });
+    await updateDetails({ type: 'house' });
     expect(await readHoldings()).toMatchObject([{ countsTowardGoal: false }]);
   });
 
   test('counts a pension again when the type changes back', async () => {
     await insertHolding('pension');
-    await update({ type: 'house' });
-    await update({ type: 'retirement' });
+    await updateDetails({ type: 'house' });
+    await updateDetails({ type: 'retirement' });
     expect(await readHoldings()).toMatchObject([{ countsTowardGoal: true }]);
   });
 
   test('keeps the choice to count a property when the type changes', async () => {
     await insertHolding('property');
-    await update({ type: 'house' });
+    await updateDetails({ type: 'house' });
     expect(await readHoldings()).toMatchObject([{ countsTowardGoal: true }]);
   });
 });

@@ -11,19 +11,19 @@ let holdingId;
 beforeEach(async () => {
   ledger = await createLedgerFixture('2026-12-01');
   await ledger.fetchPrice('2');
-  holdingId = await ledger.add({
+  holdingId = await ledger.addHolding({
     category: 'isa_fund',
     balancePence: 1_000_00,
   });
-  await ledger.openAppOn('2027-01-11');
+  await ledger.setToday('2027-01-11');
 });
 
-const close = () => closeHolding(ledger.context, { holdingId });
-const reopen = () => reopenHolding(ledger.context, { holdingId });
+const closeTestHolding = () => closeHolding(ledger.context, { holdingId });
+const reopenTestHolding = () => reopenHolding(ledger.context, { holdingId });
 
 describe('addHolding', () => {
   test('"Paid in since 6 April" does not change the value', async () => {
-    const isaId = await ledger.add({
+    const isaId = await ledger.addHolding({
       wrapper: 'isa',
       balancePence: 9_000_00,
       paidInThisTaxYearPence: 4_000_00,
@@ -52,19 +52,19 @@ describe('addHolding', () => {
     ['invalidQuantity', { category: 'stock', ticker: 'VOD', quantity: '0.0' }],
     ['invalidQuantity', { category: 'stock', ticker: 'VOD', quantity: '1e3' }],
   ])('is refused with %s', async (code, fields) => {
-    await expect(ledger.add(fields)).rejects.toMatchObject({ code });
+    await expect(ledger.addHolding(fields)).rejects.toMatchObject({ code });
   });
 });
 
 describe('updateHolding', () => {
   test('a new name writes no entry', async () => {
-    await ledger.update(holdingId, { name: 'Renamed' });
+    await ledger.updateHolding(holdingId, { name: 'Renamed' });
 
     expect(await ledger.getEntries(holdingId)).toHaveLength(1);
   });
 
   test('a new balance is a valuation', async () => {
-    await ledger.update(holdingId, { balancePence: 1_200_00 });
+    await ledger.updateHolding(holdingId, { balancePence: 1_200_00 });
 
     expect(await ledger.getChanges(holdingId)).toEqual([
       ['added', 1_000_00],
@@ -75,8 +75,8 @@ describe('updateHolding', () => {
   test('a new quantity is added or removed, never growth', async () => {
     const sharesId = await ledger.addShares('100');
 
-    await ledger.update(sharesId, { quantity: '150' });
-    await ledger.update(sharesId, { quantity: '120' });
+    await ledger.updateHolding(sharesId, { quantity: '150' });
+    await ledger.updateHolding(sharesId, { quantity: '120' });
 
     expect(await ledger.getChanges(sharesId)).toEqual([
       ['added', 200_00],
@@ -87,25 +87,25 @@ describe('updateHolding', () => {
 
   test('an asset cannot become a debt', async () => {
     await expect(
-      ledger.update(holdingId, { category: 'loan' }),
+      ledger.updateHolding(holdingId, { category: 'loan' }),
     ).rejects.toMatchObject({ code: 'changedSide' });
   });
 
   test('gaining a ticker keeps the earlier history', async () => {
-    await ledger.update(holdingId, { ticker: 'VOD', quantity: '600' });
+    await ledger.updateHolding(holdingId, { ticker: 'VOD', quantity: '600' });
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 1_000_00,
       '2027-01-11': 1_200_00,
     });
   });
 
   test('a payment from before the ticker does not change the units', async () => {
-    await ledger.update(holdingId, { ticker: 'VOD', quantity: '600' });
+    await ledger.updateHolding(holdingId, { ticker: 'VOD', quantity: '600' });
 
-    await ledger.payIn(holdingId, 100_00, { date: '2026-12-11' });
+    await ledger.recordContribution(holdingId, 100_00, { date: '2026-12-11' });
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 1_000_00,
       '2026-12-11': 1_100_00,
       '2027-01-11': 1_200_00,
@@ -113,8 +113,8 @@ describe('updateHolding', () => {
   });
 
   test('the entry that starts a new ticker cannot be moved', async () => {
-    await ledger.update(holdingId, { ticker: 'VOD', quantity: '600' });
-    await ledger.openAppOn('2027-01-12');
+    await ledger.updateHolding(holdingId, { ticker: 'VOD', quantity: '600' });
+    await ledger.setToday('2027-01-12');
     const { id } = (await ledger.getEntries(holdingId)).at(-1);
 
     await expect(
@@ -125,7 +125,7 @@ describe('updateHolding', () => {
   test('a ticker corrected on the first day leaves one entry', async () => {
     const sharesId = await ledger.addShares('100', 'VDO');
 
-    await ledger.update(sharesId, { ticker: 'VOD' });
+    await ledger.updateHolding(sharesId, { ticker: 'VOD' });
 
     expect(await ledger.getChanges(sharesId)).toEqual([['added', 200_00]]);
   });
@@ -134,33 +134,33 @@ describe('updateHolding', () => {
     await ledger.fetchPrice('7', 'VOD', 'crypto');
     const sharesId = await ledger.addShares('100');
 
-    await ledger.update(sharesId, { category: 'crypto' });
+    await ledger.updateHolding(sharesId, { category: 'crypto' });
 
-    expect(await ledger.getValue(sharesId)).toBe(700_00);
+    expect(await ledger.getValuePence(sharesId)).toBe(700_00);
   });
 });
 
 describe('closeHolding', () => {
   test('keeps the history and removes the value from today', async () => {
-    await close();
+    await closeTestHolding();
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 1_000_00,
       '2027-01-11': 0,
     });
   });
 
   test('sets archivedAt', async () => {
-    await close();
+    await closeTestHolding();
 
     const { archivedAt } = await ledger.getHolding(holdingId);
     expect(archivedAt).toBe('2027-01-11T12:00:00.000Z');
   });
 
   test('a payment from before the closing changes what was removed', async () => {
-    await close();
+    await closeTestHolding();
 
-    await ledger.payIn(holdingId, 100_00, { date: '2026-12-11' });
+    await ledger.recordContribution(holdingId, 100_00, { date: '2026-12-11' });
 
     expect(await ledger.getChanges(holdingId)).toContainEqual([
       'removed',
@@ -169,16 +169,18 @@ describe('closeHolding', () => {
   });
 
   test('a payment after the closing is refused', async () => {
-    await close();
-    await ledger.openAppOn('2027-01-12');
+    await closeTestHolding();
+    await ledger.setToday('2027-01-12');
 
-    await expect(ledger.payIn(holdingId, 1_00)).rejects.toMatchObject({
+    await expect(
+      ledger.recordContribution(holdingId, 1_00),
+    ).rejects.toMatchObject({
       code: 'holdingClosed',
     });
   });
 
   test('deleting the closing entry reopens the holding', async () => {
-    await close();
+    await closeTestHolding();
     const { id } = await ledger.getEntry(holdingId, 'removed');
 
     await deleteEntry(ledger.context, { entryId: id });
@@ -189,32 +191,32 @@ describe('closeHolding', () => {
 
 describe('reopenHolding', () => {
   test('on the same day leaves no trace of the closing', async () => {
-    const expectedDump = await ledger.dump();
-    await close();
+    const expectedRows = await ledger.readAllRows();
+    await closeTestHolding();
 
-    await reopen();
+    await reopenTestHolding();
 
-    expect(await ledger.dump()).toEqual(expectedDump);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
   });
 
   test('leaves no trace of a new price when it is undone', async () => {
     holdingId = await ledger.addShares('100');
-    await close();
+    await closeTestHolding();
     await ledger.fetchPrice('3');
-    const expectedDump = await ledger.dump();
+    const expectedRows = await ledger.readAllRows();
 
-    await (await reopen()).undo(ledger.context);
+    await (await reopenTestHolding()).undo(ledger.context);
 
-    expect(await ledger.dump()).toEqual(expectedDump);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
   });
 
   test('on a later day keeps the closed interval at £0', async () => {
-    await close();
-    await ledger.openAppOn('2027-02-01');
+    await closeTestHolding();
+    await ledger.setToday('2027-02-01');
 
-    await reopen();
+    await reopenTestHolding();
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 1_000_00,
       '2027-01-11': 0,
       '2027-02-01': 1_000_00,
@@ -232,7 +234,7 @@ describe('deleteHolding', () => {
   test('keeps the totals of past snapshots', async () => {
     await deleteHolding(ledger.context, { holdingId });
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 1_000_00,
       '2027-01-11': 0,
     });

@@ -23,12 +23,12 @@ test.each([
 
   await ledger.fetchPrice(priceGbp);
 
-  expect(await ledger.getValue(holdingId)).toBe(expected);
+  expect(await ledger.getValuePence(holdingId)).toBe(expected);
 });
 
 test('crypto BNB and the share BNB have different prices', async () => {
   await ledger.addShares('1', 'BNB');
-  await ledger.add({ category: 'crypto', ticker: 'BNB', quantity: '1' });
+  await ledger.addHolding({ category: 'crypto', ticker: 'BNB', quantity: '1' });
 
   await ledger.fetchPrice('12.4', 'BNB', 'stock');
   await ledger.fetchPrice('512.3', 'BNB', 'crypto');
@@ -47,7 +47,7 @@ test('a price that passes the balance limit does not block others', async () => 
     { ...quote, ticker: 'VOD' },
   ]);
 
-  expect(await ledger.getChart()).toEqual({ '2026-12-01': 200_00 });
+  expect(await ledger.getNetWorthByDate()).toEqual({ '2026-12-01': 200_00 });
 });
 
 describe('a holding that has never been priced', () => {
@@ -57,18 +57,20 @@ describe('a holding that has never been priced', () => {
   });
 
   test('counts as £0', async () => {
-    expect(await ledger.getChart()).toEqual({ '2026-12-01': 0 });
+    expect(await ledger.getNetWorthByDate()).toEqual({ '2026-12-01': 0 });
   });
 
   test('needs the quantity of a payment', async () => {
-    await expect(ledger.payIn(holdingId, 50_00)).rejects.toMatchObject({
+    await expect(
+      ledger.recordContribution(holdingId, 50_00),
+    ).rejects.toMatchObject({
       code: 'quantityRequired',
     });
   });
 
   test('records its first price as added, less what was paid in', async () => {
-    await ledger.payIn(holdingId, 50_00, { quantity: '25' });
-    await ledger.openAppOn('2026-12-02');
+    await ledger.recordContribution(holdingId, 50_00, { quantity: '25' });
+    await ledger.setToday('2026-12-02');
 
     await ledger.fetchPrice('2');
 
@@ -92,24 +94,24 @@ describe('100 shares priced at £2, £3 and now £4', () => {
   beforeEach(async () => {
     await ledger.fetchPrice('2');
     holdingId = await ledger.addShares('100');
-    await ledger.openAppOn('2026-12-20');
+    await ledger.setToday('2026-12-20');
     await ledger.fetchPrice('3');
-    await ledger.openAppOn('2027-01-11');
+    await ledger.setToday('2027-01-11');
     await ledger.fetchPrice('4');
   });
 
   const getQuantity = async () => (await ledger.getHolding(holdingId)).quantity;
 
   test('a payment buys amount ÷ price units', async () => {
-    await ledger.payIn(holdingId, 50_00);
+    await ledger.recordContribution(holdingId, 50_00);
 
     expect(await getQuantity()).toBe('112.5');
   });
 
   test('a backdated payment scales the later snapshots', async () => {
-    await ledger.payIn(holdingId, 100_00, { date: '2026-12-11' });
+    await ledger.recordContribution(holdingId, 100_00, { date: '2026-12-11' });
 
-    expect(await ledger.getChart()).toEqual({
+    expect(await ledger.getNetWorthByDate()).toEqual({
       '2026-12-01': 200_00,
       '2026-12-11': 300_00,
       '2026-12-20': 450_00,
@@ -120,36 +122,38 @@ describe('100 shares priced at £2, £3 and now £4', () => {
   test('a payment before the opening is worth its amount that day', async () => {
     const fields = { date: '2026-06-01', quantity: '40' };
 
-    await ledger.payIn(holdingId, 60_00, fields);
+    await ledger.recordContribution(holdingId, 60_00, fields);
 
-    expect((await ledger.getChart())['2026-06-01']).toBe(60_00);
+    expect((await ledger.getNetWorthByDate())['2026-06-01']).toBe(60_00);
   });
 
   test('history is restored after the quantity has been 0', async () => {
-    await ledger.takeOut(holdingId, 200_00, { date: '2026-12-01' });
+    await ledger.recordWithdrawal(holdingId, 200_00, { date: '2026-12-01' });
     const { id } = await ledger.getEntry(holdingId, 'withdrawal');
 
     await deleteEntry(ledger.context, { entryId: id });
 
-    expect((await ledger.getChart())['2026-12-20']).toBe(300_00);
+    expect((await ledger.getNetWorthByDate())['2026-12-20']).toBe(300_00);
   });
 
   test('withdrawing the whole value sells every unit', async () => {
     await ledger.fetchPrice('3.33337');
 
-    await ledger.takeOut(holdingId, 333_34);
+    await ledger.recordWithdrawal(holdingId, 333_34);
 
     expect(await getQuantity()).toBe('0');
   });
 
   test('selling more than is held is refused', async () => {
-    await expect(ledger.takeOut(holdingId, 400_04)).rejects.toMatchObject({
+    await expect(
+      ledger.recordWithdrawal(holdingId, 400_04),
+    ).rejects.toMatchObject({
       code: 'insufficientQuantity',
     });
   });
 
   test('correcting an amount scales its units', async () => {
-    await ledger.payIn(holdingId, 400_00);
+    await ledger.recordContribution(holdingId, 400_00);
     const { id } = await ledger.getEntry(holdingId, 'contribution');
 
     await updateEntry(ledger.context, { entryId: id, amountPence: 40_00 });
@@ -164,7 +168,7 @@ describe('100 shares priced at £2, £3 and now £4', () => {
   ])('a fetched price of £%s gives %i pence', async (priceGbp, expected) => {
     await ledger.fetchPrice(priceGbp);
 
-    expect(await ledger.getValue(holdingId)).toBe(expected);
+    expect(await ledger.getValuePence(holdingId)).toBe(expected);
   });
 
   test('an accepted pending price is applied', async () => {
@@ -172,7 +176,7 @@ describe('100 shares priced at £2, £3 and now £4', () => {
 
     await acceptPendingPrice(ledger.context, VOD);
 
-    expect((await ledger.getChart())['2027-01-11']).toBe(40_000_00);
+    expect((await ledger.getNetWorthByDate())['2027-01-11']).toBe(40_000_00);
   });
 
   test('a rejected pending price is dropped', async () => {
@@ -191,15 +195,15 @@ describe('100 shares priced at £2, £3 and now £4', () => {
 
     await saveFetchedPrices(ledger.context, [quote]);
 
-    expect(await ledger.getValue(holdingId)).toBe(400_00);
+    expect(await ledger.getValuePence(holdingId)).toBe(400_00);
   });
 
   test('a clock moved back does not put today’s price in the past', async () => {
-    await ledger.openAppOn('2026-12-25');
+    await ledger.setToday('2026-12-25');
 
-    await ledger.payIn(holdingId, 30_00, { quantity: '10' });
+    await ledger.recordContribution(holdingId, 30_00, { quantity: '10' });
 
-    expect((await ledger.getChart())['2026-12-25']).toBe(330_00);
+    expect((await ledger.getNetWorthByDate())['2026-12-25']).toBe(330_00);
   });
 });
 
@@ -208,5 +212,5 @@ test('a quote that arrives after Delete all data stores nothing', async () => {
 
   await ledger.fetchPrice('0.72');
 
-  expect(Object.values(await ledger.dump()).flat()).toEqual([]);
+  expect(Object.values(await ledger.readAllRows()).flat()).toEqual([]);
 });

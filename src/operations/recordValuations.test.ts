@@ -5,7 +5,7 @@ let fixture;
 let cashId;
 let loanId;
 
-function record(...updates) {
+function recordUpdates(...updates) {
   const defaults = {
     valuePence: null,
     contributionPence: null,
@@ -20,12 +20,12 @@ function record(...updates) {
 beforeEach(async () => {
   fixture = await createLedgerFixture();
   cashId = await fixture.addCash(1_000_00);
-  loanId = await fixture.add({ category: 'loan', balancePence: 500_00 });
-  await fixture.openAppOn('2027-02-15');
+  loanId = await fixture.addHolding({ category: 'loan', balancePence: 500_00 });
+  await fixture.setToday('2027-02-15');
 });
 
 test('a contribution is part of the new value, and the rest is growth', async () => {
-  await record({
+  await recordUpdates({
     holdingId: cashId,
     valuePence: 1_150_00,
     contributionPence: 100_00,
@@ -39,38 +39,38 @@ test('a contribution is part of the new value, and the rest is growth', async ()
 });
 
 test('a repayment without a new value lowers the debt', async () => {
-  await record({ holdingId: loanId, contributionPence: 100_00 });
+  await recordUpdates({ holdingId: loanId, contributionPence: 100_00 });
 
-  expect(await fixture.getValue(loanId)).toBe(400_00);
+  expect(await fixture.getValuePence(loanId)).toBe(400_00);
 });
 
 test('an unchanged value is dated today', async () => {
-  await record({ holdingId: cashId, valuePence: 1_000_00 });
+  await recordUpdates({ holdingId: cashId, valuePence: 1_000_00 });
 
   expect((await fixture.getHolding(cashId)).lastValuedOn).toBe('2027-02-15');
 });
 
 test('one refusal saves nothing and names its holding', async () => {
-  const dump = await fixture.dump();
+  const expectedRows = await fixture.readAllRows();
 
   await expect(
-    record(
+    recordUpdates(
       { holdingId: cashId, valuePence: 1 },
       { holdingId: loanId, contributionPence: 500_01 },
     ),
   ).rejects.toMatchObject({ code: 'insufficientBalance', holdingId: loanId });
 
-  expect(await fixture.dump()).toEqual(dump);
+  expect(await fixture.readAllRows()).toEqual(expectedRows);
 });
 
 test('undo restores the database', async () => {
-  const dump = await fixture.dump();
-  const { undo } = await record(
+  const expectedRows = await fixture.readAllRows();
+  const { undo } = await recordUpdates(
     { holdingId: cashId, valuePence: 1, contributionPence: 2 },
     { holdingId: loanId, valuePence: 3 },
   );
 
   await undo(fixture.context);
 
-  expect(await fixture.dump()).toEqual(dump);
+  expect(await fixture.readAllRows()).toEqual(expectedRows);
 });

@@ -13,15 +13,15 @@ beforeEach(async () => {
 
 describe('confirming', () => {
   test('a due payment changes nothing until it is confirmed', async () => {
-    await fixture.openAppOn('2027-03-25');
+    await fixture.setToday('2027-03-25');
 
-    expect(await fixture.getValue(holdingId)).toBe(1_000_00);
+    expect(await fixture.getValuePence(holdingId)).toBe(1_000_00);
   });
 
   test('missed months are recorded with their own dates and tax years', async () => {
-    await fixture.openAppOn('2027-04-25');
+    await fixture.setToday('2027-04-25');
 
-    await fixture.confirmAll();
+    await fixture.confirmDuePayments();
 
     const [, ...payments] = await fixture.getEntries(holdingId);
     expect(payments.map(entry => [entry.date, entry.taxYear])).toEqual([
@@ -33,34 +33,34 @@ describe('confirming', () => {
   });
 
   test('skipping records nothing and leaves the later months due', async () => {
-    await fixture.openAppOn('2027-02-25');
+    await fixture.setToday('2027-02-25');
     const [january] = await fixture.getDuePayments();
 
-    await fixture.resolve([january], false);
+    await fixture.resolvePayments([january], false);
 
-    expect(await fixture.getValue(holdingId)).toBe(1_000_00);
+    expect(await fixture.getValuePence(holdingId)).toBe(1_000_00);
     expect(await fixture.getDueFields('dueDate')).toEqual(['2027-02-20']);
   });
 
   test('two simultaneous confirmations record one payment', async () => {
-    await fixture.openAppOn('2027-02-25');
+    await fixture.setToday('2027-02-25');
     const [january] = await fixture.getDuePayments();
 
     await Promise.allSettled([
-      fixture.resolve([january], true),
-      fixture.resolve([january], true),
+      fixture.resolvePayments([january], true),
+      fixture.resolvePayments([january], true),
     ]);
 
-    expect(await fixture.getValue(holdingId)).toBe(1_100_00);
+    expect(await fixture.getValuePence(holdingId)).toBe(1_100_00);
   });
 
   test.each(['2027-01-20', '2027-01-25'])(
     'a value stated on %s is not added to',
     async date => {
-      await fixture.openAppOn('2027-01-25');
-      await fixture.revalue(holdingId, 1_150_00, date);
+      await fixture.setToday('2027-01-25');
+      await fixture.recordValuation(holdingId, 1_150_00, date);
 
-      await fixture.confirmAll();
+      await fixture.confirmDuePayments();
 
       expect(await fixture.getChanges(holdingId)).toEqual([
         ['added', 1_000_00],
@@ -71,71 +71,71 @@ describe('confirming', () => {
   );
 
   test('a pension payment from a bank account gains tax relief', async () => {
-    const pensionId = await fixture.add({
+    const pensionId = await fixture.addHolding({
       category: 'pension',
       wrapper: 'sipp',
       balancePence: 0,
     });
     await fixture.addRecurring(pensionId, { paymentSource: 'bank' });
-    await fixture.openAppOn('2027-01-20');
+    await fixture.setToday('2027-01-20');
 
-    await fixture.confirmAll();
+    await fixture.confirmDuePayments();
 
-    expect(await fixture.getValue(pensionId)).toBe(125_00);
+    expect(await fixture.getValuePence(pensionId)).toBe(125_00);
   });
 
   test('a priced holding buys units at the price recorded for the due date', async () => {
     const sharesId = await fixture.addShares('100');
     await fixture.fetchPrice('2');
     await fixture.addRecurring(sharesId);
-    await fixture.openAppOn('2027-01-25');
+    await fixture.setToday('2027-01-25');
     await fixture.fetchPrice('4');
 
-    await fixture.confirmAll();
+    await fixture.confirmDuePayments();
 
     expect((await fixture.getHolding(sharesId)).quantity).toBe('150');
   });
 
   test('one refused payment saves none of the others', async () => {
     await fixture.addRecurring(await fixture.addShares('100'));
-    await fixture.openAppOn('2027-01-25');
-    const dump = await fixture.dump();
+    await fixture.setToday('2027-01-25');
+    const expectedRows = await fixture.readAllRows();
 
-    await expect(fixture.confirmAll()).rejects.toMatchObject({
+    await expect(fixture.confirmDuePayments()).rejects.toMatchObject({
       code: 'quantityRequired',
     });
 
-    expect(await fixture.dump()).toEqual(dump);
+    expect(await fixture.readAllRows()).toEqual(expectedRows);
   });
 });
 
 describe('undo', () => {
-  beforeEach(() => fixture.openAppOn('2027-02-25'));
+  beforeEach(() => fixture.setToday('2027-02-25'));
 
   test('restores the database after a confirmation', async () => {
-    const dump = await fixture.dump();
-    const { undo } = await fixture.confirmAll();
+    const expectedRows = await fixture.readAllRows();
+    const { undo } = await fixture.confirmDuePayments();
 
     await undo(fixture.context);
 
-    expect(await fixture.dump()).toEqual(dump);
+    expect(await fixture.readAllRows()).toEqual(expectedRows);
   });
 
   test('is rejected once a later month has been confirmed', async () => {
     const [january, february] = await fixture.getDuePayments();
-    const { undo } = await fixture.resolve([january], true);
-    await fixture.resolve([february], true);
+    const { undo } = await fixture.resolvePayments([january], true);
+    await fixture.resolvePayments([february], true);
 
     await expect(undo(fixture.context)).rejects.toThrow('nextDueDate');
 
-    expect(await fixture.getValue(holdingId)).toBe(1_200_00);
+    expect(await fixture.getValuePence(holdingId)).toBe(1_200_00);
   });
 
   test('of an edit cannot make confirmed months due again', async () => {
     const { undo } = await fixture.editRecurring(holdingId, {
       amountPence: 5_00,
     });
-    await fixture.confirmAll();
+    await fixture.confirmDuePayments();
 
     await expect(undo(fixture.context)).rejects.toThrow('nextDueDate');
   });
@@ -155,16 +155,16 @@ describe('undo', () => {
 describe('gaps', () => {
   test('the paused months are not due after resuming', async () => {
     await fixture.editRecurring(holdingId, { isPaused: true });
-    await fixture.openAppOn('2027-04-01');
+    await fixture.setToday('2027-04-01');
     await fixture.editRecurring(holdingId, { isPaused: false });
 
-    await fixture.openAppOn('2027-04-25');
+    await fixture.setToday('2027-04-25');
 
     expect(await fixture.getDueFields('dueDate')).toEqual(['2027-04-20']);
   });
 
   test('a closed holding has nothing due', async () => {
-    await fixture.openAppOn('2027-01-25');
+    await fixture.setToday('2027-01-25');
 
     await closeHolding(fixture.context, { holdingId });
 
@@ -173,10 +173,10 @@ describe('gaps', () => {
 
   test('the closed months are not due after reopening', async () => {
     await closeHolding(fixture.context, { holdingId });
-    await fixture.openAppOn('2027-03-01');
+    await fixture.setToday('2027-03-01');
     await reopenHolding(fixture.context, { holdingId });
 
-    await fixture.openAppOn('2027-03-25');
+    await fixture.setToday('2027-03-25');
 
     expect(await fixture.getDueFields('dueDate')).toEqual(['2027-03-20']);
   });

@@ -6,7 +6,7 @@ import {
   LIFETIME_ISA,
   SIPP,
   STANDARD_ISA,
-} from '../../../__tests__/support/allowanceFlows';
+} from '../../../__tests__/support/allowanceFixtures';
 import {
   ALLOWANCE_KINDS,
   type AllowanceFlow,

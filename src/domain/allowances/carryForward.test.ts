@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createFlow, SIPP } from '../../../__tests__/support/allowanceFlows';
+import { createFlow, SIPP } from '../../../__tests__/support/allowanceFixtures';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import type { AllowanceFlow } from './allowanceUsage';
 import { listCarryForwardYears } from './carryForward';

@@ -11,27 +11,29 @@ const EXPECTED_BALANCES = [
 const PLAIN_CSV =
   'Date,Holiday pot,Car loan\n2025-03-31,1250.75,5200\n2025-04-30,,4950\n';
 
-function parse(content: string | Uint8Array) {
+function parseContent(content: string | Uint8Array) {
   const bytes = typeof content === 'string' ? Buffer.from(content) : content;
   return parseImportFile(bytes, { today: TODAY });
 }
 
-function preview(content: string | Uint8Array) {
-  const result = parse(content);
+function previewContent(content: string | Uint8Array) {
+  const result = parseContent(content);
   if (!result.ok) {
     throw new Error(`expected a readable file, received "${result.message}"`);
   }
   return previewBalances(result.file);
 }
 
-function listUnreadable(csv: string) {
-  return preview(csv).unreadableCells.map(
+function listUnreadableCells(csv: string) {
+  return previewContent(csv).unreadableCells.map(
     cell => `${formatCellPosition(cell)}: ${cell.error}`,
   );
 }
 
 function listNames(content: string | Uint8Array) {
-  return [...new Set(preview(content).balances.map(({ holding }) => holding))];
+  return [
+    ...new Set(previewContent(content).balances.map(({ holding }) => holding)),
+  ];
 }
 
 describe('layouts', () => {
@@ -68,14 +70,14 @@ describe('layouts', () => {
       'future months not filled in': `${PLAIN_CSV}2030-01-31,,\n`,
     }),
   )('reads %s', (_, csv) => {
-    expect(preview(csv)).toMatchObject({
+    expect(previewContent(csv)).toMatchObject({
       balances: EXPECTED_BALANCES,
       unreadableCells: [],
     });
   });
 
   test('reads dates across with a single date', () => {
-    expect(preview('Account,Mar-25\nSaver,10').balances).toEqual([
+    expect(previewContent('Account,Mar-25\nSaver,10').balances).toEqual([
       { date: '2025-03-31', holding: 'Saver', valuePence: 1000 },
     ]);
   });
@@ -86,7 +88,7 @@ describe('layouts', () => {
   });
 
   test('reads every date month first when one date proves it', () => {
-    const { balances } = preview('Date,Saver\n3/4/2025,1\n3/31/2025,2');
+    const { balances } = previewContent('Date,Saver\n3/4/2025,1\n3/31/2025,2');
     expect(balances.map(({ date }) => date)).toEqual([
       '2025-03-04',
       '2025-03-31',
@@ -95,7 +97,11 @@ describe('layouts', () => {
 
   test('names the totals and notes that it leaves out', () => {
     const csv = 'Date,Saver,Why,Total\n2025-03-31,5,bonus,5\nAverage,5,,5';
-    expect(preview(csv).ignoredLabels).toEqual(['Average', 'Why', 'Total']);
+    expect(previewContent(csv).ignoredLabels).toEqual([
+      'Average',
+      'Why',
+      'Total',
+    ]);
   });
 });
 
@@ -112,7 +118,7 @@ describe('names', () => {
       'decomposed UTF-8': Buffer.from(csv.normalize('NFD')),
     }),
   )('keeps accents and apostrophes in %s', (_, bytes) => {
-    expect(preview(bytes).balances).toEqual([
+    expect(previewContent(bytes).balances).toEqual([
       { date: '2025-03-31', holding: 'Zoë’s café', valuePence: 500 },
     ]);
   });
@@ -148,22 +154,22 @@ describe('unreadable cells', () => {
       ],
     ],
   ])('lists the row "%s" as %j', (row, expectedCells) => {
-    expect(listUnreadable(PLAIN_CSV + row)).toEqual(expectedCells);
+    expect(listUnreadableCells(PLAIN_CSV + row)).toEqual(expectedCells);
   });
 
   test('lists an amount under an empty heading', () => {
-    expect(listUnreadable('Date,Saver,\n2025-03-31,1,2')).toEqual([
+    expect(listUnreadableCells('Date,Saver,\n2025-03-31,1,2')).toEqual([
       'Row 2, column C: missingName',
     ]);
   });
 
   test('lists a card in credit instead of reading it as a debt', () => {
     const csv = 'Date,Visa\nJan-25,-300\nFeb-25,20\nMar-25,-100';
-    expect(listUnreadable(csv)).toEqual(['Row 3, column B: cardInCredit']);
+    expect(listUnreadableCells(csv)).toEqual(['Row 3, column B: cardInCredit']);
   });
 
   test('counts title and blank rows in the row number', () => {
-    expect(listUnreadable(`Title\n\n${PLAIN_CSV}2025-05-31,x,1`)).toEqual([
+    expect(listUnreadableCells(`Title\n\n${PLAIN_CSV}2025-05-31,x,1`)).toEqual([
       'Row 6, column B: notAmount',
     ]);
   });
@@ -212,7 +218,7 @@ describe('refusals', () => {
     ],
     ['a long name', `Date,${'x'.repeat(81)}\n2025-03-31,1`, /80 characters/],
   ])('refuses %s and names the cause', (_, content, expectedMessage) => {
-    expect(parse(content)).toEqual({
+    expect(parseContent(content)).toEqual({
       ok: false,
       message: expect.stringMatching(expectedMessage),
     });

@@ -53,11 +53,11 @@ type HoldingPlan = (typeof holdingPlans extends fc.Arbitrary<infer Plans>
 /** Writes at least one row to every table. */
 async function writeHoldingPlan(ledger: Ledger, plan: HoldingPlan) {
   const { name, balancePence, note, paymentPence, isPaused } = plan;
-  const holdingId = await ledger.add({ name, balancePence });
+  const holdingId = await ledger.addHolding({ name, balancePence });
   await ledger.addShares(plan.quantity);
-  await ledger.openAppOn(addDays(ledger.getToday(), plan.dayCount));
+  await ledger.setToday(addDays(ledger.getToday(), plan.dayCount));
   await ledger.fetchPrice(plan.priceGbp);
-  await ledger.payIn(holdingId, paymentPence, { note });
+  await ledger.recordContribution(holdingId, paymentPence, { note });
   await ledger.context.database.transaction(executor =>
     insertRows(executor, recurringContributions, [
       {
@@ -87,7 +87,7 @@ test('backup, delete and restore returns identical data', async () => {
         await writeHoldingPlan(ledger, plan);
       }
       const context = getRestoreContext(ledger);
-      const expectedRows = await ledger.dump();
+      const expectedRows = await ledger.readAllRows();
       expect(Object.values(expectedRows)).not.toContainEqual([]);
 
       const file = await createTestBackup(ledger.context, changes);
@@ -95,7 +95,7 @@ test('backup, delete and restore returns identical data', async () => {
       const content = await openTestBackup(context.crypto, file.content);
       await restoreBackup(context, { content });
 
-      expect(await ledger.dump()).toEqual(expectedRows);
+      expect(await ledger.readAllRows()).toEqual(expectedRows);
       expect(await readSettings(context.keyValueStorage)).toEqual({
         ...DEFAULT_SETTINGS,
         ...changes,
@@ -141,13 +141,13 @@ describe('a failed restore changes neither records nor settings', () => {
     await ledger.addCash(100_00);
     const context = getRestoreContext(ledger);
     await writeSettings(context.keyValueStorage, DEFAULT_SETTINGS);
-    const expectedRows = await ledger.dump();
+    const expectedRows = await ledger.readAllRows();
     const content = await openTestBackup(context.crypto, file.content);
     injectFault(context);
 
     await expect(restoreBackup(context, { content })).rejects.toThrow();
 
-    expect(await ledger.dump()).toEqual(expectedRows);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
     expect(await readSettings(context.keyValueStorage)).toEqual(
       DEFAULT_SETTINGS,
     );
@@ -157,7 +157,7 @@ describe('a failed restore changes neither records nor settings', () => {
 test('recoverFromBackup keeps an intact database when it fails', async () => {
   const file = await createSampleBackup();
   const ledger = await createLedgerFixture();
-  await ledger.add({ name: 'Kept', balancePence: 1 });
+  await ledger.addHolding({ name: 'Kept', balancePence: 1 });
   const { services, database } = ledger.context;
   await database.close();
   const content = await openTestBackup(services.crypto, file.content);

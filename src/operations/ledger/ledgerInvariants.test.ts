@@ -12,33 +12,33 @@ import { deleteEntry, recordTransfer, updateEntry } from '../entryOperations';
 import { closeHolding, reopenHolding } from '../holdingOperations';
 
 const ACTIONS = {
-  payIn: (ledger, { holdingId, amountPence, ...fields }) =>
-    ledger.payIn(holdingId, amountPence, fields),
-  takeOut: (ledger, { holdingId, amountPence, ...fields }) =>
-    ledger.takeOut(holdingId, amountPence, fields),
-  revalue: (ledger, { holdingId, amountPence, date }) =>
-    ledger.revalue(holdingId, amountPence, date),
-  transfer: (ledger, input) =>
+  recordContribution: (ledger, { holdingId, amountPence, ...fields }) =>
+    ledger.recordContribution(holdingId, amountPence, fields),
+  recordWithdrawal: (ledger, { holdingId, amountPence, ...fields }) =>
+    ledger.recordWithdrawal(holdingId, amountPence, fields),
+  recordValuation: (ledger, { holdingId, amountPence, date }) =>
+    ledger.recordValuation(holdingId, amountPence, date),
+  recordTransfer: (ledger, input) =>
     recordTransfer(ledger.context, {
       ...input,
       fromHoldingId: input.holdingId,
     }),
-  edit: (ledger, input) => updateEntry(ledger.context, input),
-  move: (ledger, { entryId, date }) =>
+  updateEntry: (ledger, input) => updateEntry(ledger.context, input),
+  updateEntryDate: (ledger, { entryId, date }) =>
     updateEntry(ledger.context, { entryId, date }),
   deleteEntry: (ledger, input) => deleteEntry(ledger.context, input),
-  close: (ledger, input) => closeHolding(ledger.context, input),
-  reopen: (ledger, input) => reopenHolding(ledger.context, input),
-  update: (ledger, { holdingId, ticker, quantity, amountPence }) =>
-    ledger.update(holdingId, {
+  closeHolding: (ledger, input) => closeHolding(ledger.context, input),
+  reopenHolding: (ledger, input) => reopenHolding(ledger.context, input),
+  updateHolding: (ledger, { holdingId, ticker, quantity, amountPence }) =>
+    ledger.updateHolding(holdingId, {
       ticker,
       quantity: quantity ?? '7',
       balancePence: amountPence,
     }),
   fetchPrice: (ledger, { ticker, amountPence }) =>
     ledger.fetchPrice(`1.${amountPence}`, ticker ?? 'VOD'),
-  openLater: ledger => ledger.openAppOn(addDays(ledger.getToday(), 2)),
-  openTomorrow: ledger => ledger.openAppOn(addDays(ledger.getToday(), 1)),
+  advanceTwoDays: ledger => ledger.setToday(addDays(ledger.getToday(), 2)),
+  advanceOneDay: ledger => ledger.setToday(addDays(ledger.getToday(), 1)),
 };
 
 const commandArbitrary = fc.record({
@@ -56,7 +56,7 @@ const commandArbitrary = fc.record({
 async function runCommand(ledger, holdingIds, command) {
   const holdingId = holdingIds[command.holdingIndex];
   const entries = await ledger.getEntries(holdingId);
-  const expectedDump = await ledger.dump();
+  const expectedRows = await ledger.readAllRows();
   let result;
   try {
     result = await ACTIONS[command.action](ledger, {
@@ -68,11 +68,11 @@ async function runCommand(ledger, holdingIds, command) {
     });
   } catch (error) {
     expect(error).toBeInstanceOf(LedgerError);
-    expect(await ledger.dump()).toEqual(expectedDump);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
   }
   if (command.shouldUndo && result?.undo) {
     await result.undo(ledger.context);
-    expect(await ledger.dump()).toEqual(expectedDump);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
   }
 }
 
@@ -104,13 +104,13 @@ test('snapshots add up, and a refusal or an undo restores every row', async () =
       await ledger.fetchPrice('1.5');
       const fund = { category: 'isa_fund', wrapper: 'isa' };
       const holdingIds = [
-        await ledger.add({
+        await ledger.addHolding({
           ...fund,
           balancePence: 900_00,
           paidInThisTaxYearPence: 1_00,
         }),
-        await ledger.add({ ...fund, ticker: 'VOD', quantity: '500' }),
-        await ledger.add({ category: 'loan', balancePence: 900_00 }),
+        await ledger.addHolding({ ...fund, ticker: 'VOD', quantity: '500' }),
+        await ledger.addHolding({ category: 'loan', balancePence: 900_00 }),
       ];
       for (const command of sequence) {
         await runCommand(ledger, holdingIds, command);

@@ -16,8 +16,9 @@ function listBalances(model, holding, date = '9999') {
     .filter(entry => entry.holdingId === holding.id && entry.date <= date)
     .sort((first, second) => first.date.localeCompare(second.date))
     .map(({ type, amount }) => {
-      const sign = (type === 'in') === (holding.category === 'loan') ? -1 : 1;
-      balance = type === 'value' ? amount : balance + sign * amount;
+      const sign =
+        (type === 'contribution') === (holding.category === 'loan') ? -1 : 1;
+      balance = type === 'valuation' ? amount : balance + sign * amount;
       return balance;
     });
 }
@@ -40,44 +41,52 @@ function isValid(model) {
 
 /** Each action changes `model` and returns the matching real operation. */
 const ACTIONS = {
-  contribute: (model, ledger, { holding, amount, date, note }) => {
+  recordContribution: (model, ledger, { holding, amount, date, note }) => {
     model.entries.push({
       holdingId: holding.id,
-      type: 'in',
+      type: 'contribution',
       amount,
       date,
       note,
     });
     const quantity = String(amount);
-    return ledger.payIn(holding.id, amount * 100, { date, note, quantity });
+    return ledger.recordContribution(holding.id, amount * 100, {
+      date,
+      note,
+      quantity,
+    });
   },
-  withdraw: (model, ledger, { holding, amount, date, note }) => {
+  recordWithdrawal: (model, ledger, { holding, amount, date, note }) => {
     model.entries.push({
       holdingId: holding.id,
-      type: 'out',
+      type: 'withdrawal',
       amount,
       date,
       note,
     });
     const quantity = String(amount);
-    return ledger.takeOut(holding.id, amount * 100, { date, note, quantity });
+    return ledger.recordWithdrawal(holding.id, amount * 100, {
+      date,
+      note,
+      quantity,
+    });
   },
-  revalue: (model, ledger, { holding, amount, date }) => {
+  recordValuation: (model, ledger, { holding, amount, date }) => {
     if (holding.category !== 'stock') {
       model.entries.push({
         holdingId: holding.id,
-        type: 'value',
+        type: 'valuation',
         amount,
         date,
       });
-      return ledger.revalue(holding.id, amount * 100, date);
+      return ledger.recordValuation(holding.id, amount * 100, date);
     }
   },
-  transfer: (model, ledger, { holding, other, amount, date, note }) => {
+  recordTransfer: (model, ledger, { holding, other, amount, date, note }) => {
     if (holding !== other) {
       model.entries.push(
-        { holdingId: holding.id, type: 'out', amount, date, note },
-        { holdingId: other.id, type: 'in', amount, date, note },
+        { holdingId: holding.id, type: 'withdrawal', amount, date, note },
+        { holdingId: other.id, type: 'contribution', amount, date, note },
       );
       return recordTransfer(ledger.context, {
         fromHoldingId: holding.id,
@@ -90,7 +99,7 @@ const ACTIONS = {
       });
     }
   },
-  edit: (model, ledger, { entry, entryRows, amount, date }) => {
+  updateEntry: (model, ledger, { entry, entryRows, amount, date }) => {
     if (entry) {
       const movedRows = date === entry.date ? [] : entryRows;
       model.entries = model.entries.filter(row => !movedRows.includes(row));
@@ -104,7 +113,7 @@ const ACTIONS = {
     model.entries = model.entries.filter(row => !entryRows.includes(row));
     return entry && deleteEntry(ledger.context, { entryId: entry.id });
   },
-  close: (model, ledger, { holding }) => {
+  closeHolding: (model, ledger, { holding }) => {
     holding.closedOn = ledger.getToday();
     return closeHolding(ledger.context, { holdingId: holding.id });
   },
@@ -112,16 +121,16 @@ const ACTIONS = {
     holding.deletedOn = ledger.getToday();
     return deleteHolding(ledger.context, { holdingId: holding.id });
   },
-  add: async (model, ledger, { category, amount }) => {
+  addHolding: async (model, ledger, { category, amount }) => {
     const id = await (category === 'stock'
       ? ledger.addShares(String(amount))
-      : ledger.add({ category, balancePence: amount * 100 }));
+      : ledger.addHolding({ category, balancePence: amount * 100 }));
     const date = ledger.getToday();
     model.holdings.push({ id, category, addedOn: date });
-    model.entries.push({ holdingId: id, type: 'value', amount, date });
+    model.entries.push({ holdingId: id, type: 'valuation', amount, date });
   },
-  nextDay: async (model, ledger, { amount }) => {
-    await ledger.openAppOn(addDays(ledger.getToday(), 2));
+  advanceTwoDays: async (model, ledger, { amount }) => {
+    await ledger.setToday(addDays(ledger.getToday(), 2));
     const price = (amount % 9) + 1;
     model.prices.push({ date: ledger.getToday(), price });
     await ledger.fetchPrice(String(price));
@@ -129,15 +138,19 @@ const ACTIONS = {
 };
 
 const COMMON_ACTIONS = [
-  'contribute',
-  'withdraw',
-  'transfer',
-  'edit',
-  'nextDay',
+  'recordContribution',
+  'recordWithdrawal',
+  'recordTransfer',
+  'updateEntry',
+  'advanceTwoDays',
 ];
 
 const commandArbitrary = fc.record({
-  action: fc.constantFrom(...Object.keys(ACTIONS), ...COMMON_ACTIONS, 'add'),
+  action: fc.constantFrom(
+    ...Object.keys(ACTIONS),
+    ...COMMON_ACTIONS,
+    'addHolding',
+  ),
   category: fc.constantFrom('cash', 'loan', 'stock'),
   holdingIndex: fc.nat(9),
   otherIndex: fc.nat(9),
@@ -178,7 +191,7 @@ function findOwner(model, entry) {
 async function runCommand(previousModel, ledger, command, note) {
   const model = structuredClone(previousModel);
   if (model.holdings.every(row => row.closedOn || row.deletedOn)) {
-    await ACTIONS.add(model, ledger, command);
+    await ACTIONS.addHolding(model, ledger, command);
     return model;
   }
   const input = await resolveCommand(model, ledger, command, note);

@@ -12,7 +12,7 @@ let cashId;
 let sharesId;
 let entryId;
 
-const transfer = context =>
+const transferToShares = context =>
   recordTransfer(context, {
     fromHoldingId: cashId,
     toHoldingId: sharesId,
@@ -45,8 +45,8 @@ beforeEach(async () => {
   await ledger.fetchPrice('2');
   cashId = await ledger.addCash(1_000_00);
   sharesId = await ledger.addShares('100');
-  await ledger.openAppOn('2027-01-11');
-  await transfer(ledger.context);
+  await ledger.setToday('2027-01-11');
+  await transferToShares(ledger.context);
   entryId = (await ledger.getEntry(cashId, 'withdrawal')).id;
 });
 
@@ -64,7 +64,7 @@ async function createFailingContext(failingIndex) {
 }
 
 test.each([
-  ['a transfer', transfer],
+  ['a transfer', transferToShares],
   ['an import', importValues],
   ['an edit', context => updateEntry(context, { entryId, date: '2026-12-15' })],
   ['an entry deletion', context => deleteEntry(context, { entryId })],
@@ -76,7 +76,7 @@ test.each([
       saveManualPrice(context, { kind: 'stock', ticker: 'VOD', priceGbp: '3' }),
   ],
 ])('a failure at any statement of %s changes nothing', async (_, write) => {
-  const expectedDump = await ledger.dump();
+  const expectedRows = await ledger.readAllRows();
   const hasFailedAt = async index =>
     write(await createFailingContext(index)).then(
       () => false,
@@ -84,19 +84,19 @@ test.each([
     );
 
   for (let index = 0; await hasFailedAt(index); index++) {
-    expect(await ledger.dump()).toEqual(expectedDump);
+    expect(await ledger.readAllRows()).toEqual(expectedRows);
   }
 
-  expect(await ledger.dump()).not.toEqual(expectedDump);
+  expect(await ledger.readAllRows()).not.toEqual(expectedRows);
 });
 
 test('undoing a batch erases its holdings, entries and snapshots', async () => {
-  const expectedDump = await ledger.dump();
+  const expectedRows = await ledger.readAllRows();
   const { undo } = await importValues(ledger.context);
 
   await undo(ledger.context);
 
-  expect(await ledger.dump()).toEqual(expectedDump);
+  expect(await ledger.readAllRows()).toEqual(expectedRows);
 });
 
 test('a failing undo step rolls the whole undo back', async () => {
@@ -108,5 +108,5 @@ test('a failing undo step rolls the whole undo back', async () => {
 
   await expect(undo(ledger.context)).rejects.toThrow('step failed');
 
-  expect(await ledger.getValue(cashId)).toBe(5_00);
+  expect(await ledger.getValuePence(cashId)).toBe(5_00);
 });

@@ -11,7 +11,7 @@ const GOAL_PLAN = {
   monthlyPence: 647_83,
 };
 
-function submit(changes) {
+function submitChanges(changes) {
   const text = createInitialText(GOAL_PLAN, DEFAULT_SETTINGS, TODAY);
   return splitAssumptions(
     assumptionsSchema.parse({ ...text, ...changes }),
@@ -21,22 +21,22 @@ function submit(changes) {
 }
 
 test('unchanged amounts are not written to the goal', () => {
-  expect(submit({}).goalAmounts).toEqual({});
+  expect(submitChanges({}).goalAmounts).toEqual({});
 });
 
 test('a changed monthly amount becomes the goal’s chosen amount', () => {
-  expect(submit({ monthlySavingsPence: '700' }).goalAmounts).toEqual({
+  expect(submitChanges({ monthlySavingsPence: '700' }).goalAmounts).toEqual({
     chosenMonthlyPence: 700_00,
   });
 });
 
 test('the full State Pension is stored as null', () => {
-  expect(submit({}).settingChanges.annualStatePensionPence).toBeNull();
+  expect(submitChanges({}).settingChanges.annualStatePensionPence).toBeNull();
 });
 
 test('any other State Pension is stored as typed', () => {
   expect(
-    submit({ annualStatePensionPence: '9k' }).settingChanges
+    submitChanges({ annualStatePensionPence: '9k' }).settingChanges
       .annualStatePensionPence,
   ).toBe(9_000_00);
 });
