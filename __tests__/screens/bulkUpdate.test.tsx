@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { seedGoal, seedHolding } from '../support/goalFixtures';
-import { openTab } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SAVINGS = { name: 'Savings', balancePence: 1_000_00 };

@@ -1,10 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedGoal, seedHolding } from '../support/goalFixtures';
-import { openTab } from '../support/holdingFlows';
-import { pressButton } from '../support/pressButton';
 import { seedRecurring } from '../support/recurringFixture';
 import { renderApp } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
