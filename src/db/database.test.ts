@@ -78,6 +78,15 @@ test.each(['foreign_keys', 'secure_delete'])('%s is on', async pragma => {
   expect(await queryRows(database, sql.raw(`PRAGMA ${pragma}`))).toEqual([[1]]);
 });
 
+test('temporary storage is in memory', async () => {
+  const TEMP_STORE_MEMORY = 2;
+  const database = await openDatabase(createBetterSqliteDriver());
+
+  expect(await query(database, sql`PRAGMA temp_store`)).toEqual([
+    [TEMP_STORE_MEMORY],
+  ]);
+});
+
 test('an upgrade runs only the new migrations and keeps the rows', async () => {
   const driver = createBetterSqliteDriver();
   await queryRows(await openDatabase(driver, [CREATE_NOTES]), INSERT_NOTE);

@@ -85,6 +85,9 @@ export async function openDatabase(
   try {
     await connection.execute('PRAGMA foreign_keys = ON');
     await connection.execute('PRAGMA secure_delete = ON');
+    // Before Android 13, SQLite finds no writable temporary directory, so a
+    // large sort or statement journal would fail with SQLITE_IOERR_GETTEMPPATH.
+    await connection.execute('PRAGMA temp_store = MEMORY');
     await applyMigrations(connection, migrations);
   } catch (error) {
     await connection.close();
