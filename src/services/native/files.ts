@@ -81,8 +81,11 @@ async function readDocument(
 
 export const files: Files = {
   async shareFiles(outgoingFiles) {
+    const urls = await Promise.all(outgoingFiles.map(writeSharedFile));
     const { success } = await Share.open({
-      urls: await Promise.all(outgoingFiles.map(writeSharedFile)),
+      // On Android, `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps
+      // accept than the ACTION_SEND of `url`.
+      ...(urls.length === 1 ? { url: urls[0] } : { urls }),
       type: outgoingFiles[0]?.mimeType,
       failOnCancel: false,
     });
