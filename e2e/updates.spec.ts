@@ -39,7 +39,7 @@ test('Next scrolls the following field into view', async ({ page }) => {
   await openApp(page, { scenario: 'saver' });
   await openBulkUpdate(page);
 
-  await page.keyboard.type('\n'.repeat(6), { delay: 100 });
+  await page.keyboard.type('\n'.repeat(6));
 
   const lastField = getTextbox(page, 'Credit card, Owed now');
   await expect(lastField).toBeFocused();

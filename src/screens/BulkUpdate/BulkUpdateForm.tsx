@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type FieldPath, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { ListCard } from '../../components/Card/ListCard';
 import { FormLayout } from '../../components/Form/FormLayout';
@@ -56,6 +56,7 @@ export function BulkUpdateForm({
     getErrorField,
   });
   const { control } = form;
+  const [valueInputs] = useState(() => new Map<string, TextInput | null>());
   const canSave = useWatch({ control, name: 'rows', compute: hasInput });
   const rootError = form.formState.errors.root?.message;
 
@@ -85,7 +86,7 @@ export function BulkUpdateForm({
               <BulkUpdateRow
                 key={holding.id}
                 control={control}
-                setFocus={form.setFocus}
+                valueInputs={valueInputs}
                 holding={holding}
                 isFirst={index === 0}
                 nextHoldingId={holdings[index + 1]?.id}

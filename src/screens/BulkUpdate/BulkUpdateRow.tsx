@@ -1,16 +1,13 @@
 import { memo, type ReactNode, useState } from 'react';
-import { useController, type UseFormSetFocus, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useController, useWatch } from 'react-hook-form';
+import { type TextInput, View } from 'react-native';
 
 import { CategoryBadge } from '../../components/CategoryBadge/CategoryBadge';
 import { MoneyField } from '../../components/Field/MoneyField';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
 import { getWrapperTag } from '../../config/wrappers';
-import {
-  type BulkUpdateValues,
-  previewChangePence,
-} from '../../domain/bulkUpdate';
+import { previewChangePence } from '../../domain/bulkUpdate';
 import { formatMoneyInput } from '../../domain/formatter';
 import { isLiability, toNetWorthPence } from '../../domain/holding';
 import type { ValuedHolding } from '../../domain/valuedHolding';
@@ -52,14 +49,15 @@ function RowSummary({ control, holding }: RowSummaryProps): ReactNode {
 }
 
 interface BulkUpdateRowProps extends RowSummaryProps {
-  setFocus: UseFormSetFocus<BulkUpdateValues>;
+  /** The value field of every row, by holding id. Each row adds its own. */
+  valueInputs: Map<string, TextInput | null>;
   isFirst: boolean;
   nextHoldingId: string | undefined;
 }
 
 export const BulkUpdateRow = memo(function BulkUpdateRow({
   control,
-  setFocus,
+  valueInputs,
   holding,
   isFirst,
   nextHoldingId,
@@ -75,10 +73,16 @@ export const BulkUpdateRow = memo(function BulkUpdateRow({
   const contributionLabel = isDebt ? 'Repaid' : 'Paid in';
   const unchangedValue = formatMoneyInput(holding.valuePence);
   const isUnchanged = field.value === unchangedValue;
+  // The form's setFocus is deferred, so a quick digit would land in this field.
   const focusNextRow =
     nextHoldingId === undefined
       ? undefined
-      : () => setFocus(`rows.${nextHoldingId}.value`);
+      : () => valueInputs.get(nextHoldingId)?.focus();
+
+  function registerInput(input: TextInput | null): void {
+    field.ref(input);
+    valueInputs.set(holding.id, input);
+  }
 
   return (
     <View style={styles.row}>
@@ -86,7 +90,7 @@ export const BulkUpdateRow = memo(function BulkUpdateRow({
       <View style={styles.controls}>
         <View style={styles.valueLine}>
           <MoneyField
-            ref={field.ref}
+            ref={registerInput}
             label={`${holding.name}, ${valueLabel}`}
             isLabelHidden
             placeholder={valueLabel}
