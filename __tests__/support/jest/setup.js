@@ -13,5 +13,15 @@ jest.mock(
 // A query result can arrive between two awaits of a test, outside any `act`.
 notifyManager.setNotifyFunction(notify => act(notify));
 
+// So can a timer. The tab bar sets state 32 ms after a transition, and FlashList
+// in an animation frame, which the React Native preset runs on `setTimeout`.
+const { setTimeout: scheduleTimeout } = global;
+global.setTimeout = (callback, delayMs, ...parameters) =>
+  scheduleTimeout(() => {
+    act(() => {
+      callback(...parameters);
+    });
+  }, delayMs);
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
