@@ -1,14 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
-import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon/Icon';
+import { Spinner } from '../Spinner/Spinner';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { themedStyles } from './styles';
@@ -45,7 +41,6 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const { colors } = useTheme();
   const [isPending, setIsPending] = useState(false);
   // State is too late for a second press that arrives before the next render.
   const isPendingRef = useRef(false);
@@ -76,7 +71,7 @@ export function Button({
       onPress={handlePress}
       style={[styles.button, styles[variant], style]}>
       {isBusy || isPending ? (
-        <ActivityIndicator aria-hidden color={colors[labelColor]} />
+        <Spinner color={labelColor} />
       ) : (
         icon && <Icon name={icon} size={20} color={labelColor} />
       )}

@@ -16,6 +16,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
+import { announceMessage } from '../../utils/announceMessage';
 import { createAdjustableProps } from '../../utils/createAdjustableProps';
 import { formatCount } from '../../utils/formatCount';
 import { formatMonthAndYear } from '../../utils/formatDate';
@@ -74,8 +75,14 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
     onStep: handleStep,
   });
 
-  function moveByMonths(monthDelta: number): void {
-    onChange(addMonths(today, clampMonthCount(monthCount + monthDelta)));
+  function getShiftedDate(monthDelta: number): CalendarDate {
+    return addMonths(today, clampMonthCount(monthCount + monthDelta));
+  }
+
+  function handleButtonPress(monthDelta: number): void {
+    const date = getShiftedDate(monthDelta);
+    onChange(date);
+    announceMessage(formatMonthAndYear(date));
   }
 
   return (
@@ -85,7 +92,7 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
         variant="fill"
         accessibilityLabel="One month earlier"
         isDisabled={monthCount <= MIN_TARGET_MONTH_COUNT}
-        onPress={() => moveByMonths(-1)}
+        onPress={() => handleButtonPress(-1)}
       />
       <GestureDetector gesture={gesture}>
         <View
@@ -94,7 +101,7 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
             valueText: `${formatMonthAndYear(value)}, ${duration}`,
             fraction: clampMonthCount(monthCount) / MAX_TARGET_MONTH_COUNT,
             // Moves by years, because the buttons already move by months.
-            onAdjust: direction => moveByMonths(direction * 12),
+            onAdjust: direction => onChange(getShiftedDate(direction * 12)),
           })}
           onLayout={onLayout}
           style={styles.dial}>
@@ -127,7 +134,7 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
         variant="fill"
         accessibilityLabel="One month later"
         isDisabled={monthCount >= MAX_TARGET_MONTH_COUNT}
-        onPress={() => moveByMonths(1)}
+        onPress={() => handleButtonPress(1)}
       />
     </View>
   );

@@ -1,9 +1,10 @@
 import { type ReactNode, useCallback } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnimatedFraction } from '../../hooks/useAnimatedFraction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DialogRequest } from '../../hooks/useDialogs';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useStyles } from '../../hooks/useStyles';
@@ -28,6 +29,8 @@ export function DialogSheet<Value>({
   const insets = useSafeAreaInsets();
   const cancelDialog = useCallback(() => onClose(null), [onClose]);
   useHardwareBack(cancelDialog);
+  // On iOS the overlay moves VoiceOver's focus to the title.
+  useAnnouncement(Platform.OS === 'android' ? title : null);
 
   const entrance = useAnimatedFraction(1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));

@@ -1,11 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  type StyleProp,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { Text } from '../Text/Text';
 import { themedStyles } from './styles';
@@ -32,11 +28,7 @@ export function Field({
   const styles = useStyles(themedStyles);
   const message = error ?? hint;
 
-  useEffect(() => {
-    if (error !== undefined) {
-      AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-    }
-  }, [label, error]);
+  useAnnouncement(error === undefined ? null : `${label}: ${error}`);
 
   return (
     <View style={[styles.field, style]}>

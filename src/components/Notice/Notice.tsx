@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { getToneColors, type Tone } from '../../styles/tones';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -35,11 +36,9 @@ export function Notice({
   const { tone, icon: defaultIcon } = APPEARANCES[kind];
   const { background } = getToneColors(tone, useTheme());
 
-  useEffect(() => {
-    if (kind === 'error') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [kind, message]);
+  useAnnouncement(
+    kind === 'error' ? [title, message].filter(Boolean).join('. ') : null,
+  );
 
   return (
     <View style={[styles.notice, { backgroundColor: background }]}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRefetchFailedQueries } from '../../hooks/useRefetchFailedQueries';
-import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { IconBadge } from '../IconBadge/IconBadge';
+import { Spinner } from '../Spinner/Spinner';
 import { styles } from './styles';
 
 /** The part of a query result that a hook combining several queries returns. */
@@ -24,7 +24,6 @@ export function QueryView<Data>({
   query,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const { colors } = useTheme();
   const refetchFailedQueries = useRefetchFailedQueries();
 
   // An error wins over cached data, which would be a figure from before a write.
@@ -45,7 +44,7 @@ export function QueryView<Data>({
   if (query.data === undefined) {
     return (
       <View style={styles.container}>
-        <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />
+        <Spinner accessibilityLabel="Loading" />
       </View>
     );
   }

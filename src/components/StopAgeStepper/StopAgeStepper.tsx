@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { MAX_AGE } from '../../domain/limits';
 import { useStyles } from '../../hooks/useStyles';
+import { announceMessage } from '../../utils/announceMessage';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { themedStyles } from './styles';
@@ -20,6 +21,12 @@ export function StopAgeStepper({
   onChange,
 }: StopAgeStepperProps): ReactNode {
   const styles = useStyles(themedStyles);
+
+  function changeStopAge(age: number): void {
+    onChange(age);
+    announceMessage(`Age ${age}`);
+  }
+
   return (
     <View style={styles.row}>
       <Text weight="medium">Try another age</Text>
@@ -29,12 +36,12 @@ export function StopAgeStepper({
           variant="fill"
           accessibilityLabel="Stop a year earlier"
           isDisabled={stopAge <= currentAge}
-          onPress={() => onChange(stopAge - 1)}
+          onPress={() => changeStopAge(stopAge - 1)}
         />
         <Text
           variant="subheading"
           align="center"
-          aria-live="polite"
+
           style={styles.age}>
           {stopAge}
         </Text>
@@ -43,7 +50,7 @@ export function StopAgeStepper({
           variant="fill"
           accessibilityLabel="Stop a year later"
           isDisabled={stopAge >= MAX_AGE}
-          onPress={() => onChange(stopAge + 1)}
+          onPress={() => changeStopAge(stopAge + 1)}
         />
       </View>
     </View>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { ListCard } from '../../components/Card/ListCard';
 import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Pill } from '../../components/Pill/Pill';
-import { useTheme } from '../../hooks/useTheme';
+import { Spinner } from '../../components/Spinner/Spinner';
 
 interface ConfidenceCardProps {
   title: string;
@@ -21,7 +20,6 @@ export function ConfidenceCard({
   isComputing = false,
   action,
 }: ConfidenceCardProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <ListCard>
       <ListRow
@@ -30,10 +28,7 @@ export function ConfidenceCard({
         subtitle={subtitle}
         trailing={
           isComputing ? (
-            <ActivityIndicator
-              aria-label="Calculating"
-              color={colors.textSecondary}
-            />
+            <Spinner accessibilityLabel="Calculating" />
           ) : (
             action && <Pill {...action} />
           )

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FormLayout } from '../../components/Form/FormLayout';
 import { Text } from '../../components/Text/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { themedStyles } from './styles';
 
@@ -20,6 +21,8 @@ export function StepLayout({
   children,
 }: StepLayoutProps): ReactNode {
   const styles = useStyles(themedStyles);
+  // A step is not a route, so the system does not announce it.
+  useAnnouncement(title);
   return (
     <FormLayout footer={footer}>
       <View style={styles.introduction}>
