@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,13 +9,12 @@ import { useStyles } from '../../hooks/useStyles';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { setToast, type Toast } from '../../store/slices/toastSlice';
 import { spacing } from '../../styles/tokens';
+import { announceMessage } from '../../utils/announceMessage';
 import { Overlay } from '../Overlay/Overlay';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
+import { getToastTimeoutMs } from './getToastTimeoutMs';
 import { themedStyles } from './styles';
-
-const MESSAGE_TIMEOUT_MS = 4000;
-const ACTION_TIMEOUT_MS = 8000;
 
 interface ToastHostProps {
   /** The height of any bar or button above the home bar that must stay visible. */
@@ -37,37 +36,44 @@ function ToastView({
   }));
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutMs = toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-    const timer = setTimeout(() => dispatch(setToast(null)), timeoutMs);
-    return () => clearTimeout(timer);
+    announceMessage(toast.message);
+    const timer = getToastTimeoutMs(toast).then(timeoutMs =>
+      setTimeout(() => dispatch(setToast(null)), timeoutMs),
+    );
+    return () => {
+      timer.then(clearTimeout);
+    };
   }, [dispatch, toast]);
 
   return (
-    <Animated.View
-      style={[
-        styles.toast,
-        { marginBottom: insets.bottom + bottomOffset + spacing.md },
-        animatedStyle,
-      ]}>
-      <Text color="tileText" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          haptic="selection"
-          onPress={() => {
-            dispatch(setToast(null));
-            action.onPress();
-          }}
-          style={styles.action}>
-          <Text weight="bold" color="tileAccent">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={styles.container}>
+      <Animated.View
+        style={[
+          styles.toast,
+          { marginBottom: insets.bottom + bottomOffset + spacing.md },
+          animatedStyle,
+        ]}>
+        <Text color="tileText" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            haptic="selection"
+            onPress={() => {
+              dispatch(setToast(null));
+              action.onPress();
+            }}
+            style={styles.action}>
+            <Text weight="bold" color="tileAccent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

@@ -3,6 +3,7 @@ import { radii, sizes, spacing } from '../../styles/tokens';
 
 export const themedStyles = createThemedStyles(
   ({ colors, colorScheme, shadows }) => ({
+    container: { pointerEvents: 'box-none' },
     toast: {
       minHeight: 48,
       flexDirection: 'row',
