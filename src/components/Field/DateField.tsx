@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { DatePickerProps } from '../../services/datePicker';
 import { formatLongDate } from '../../utils/formatDate';
+import { ScrollIntoView } from '../Form/ScrollIntoView';
 import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
 
@@ -47,17 +48,19 @@ export function DateField({
       valueLabel={value === today ? 'Today' : dateLabel}
       onPress={() => setIsOpen(!isOpen)}>
       {isOpen && !isLocked && (
-        <DatePicker
-          accentColor={colors.positive}
-          accessibilityLabel={fieldProps.label}
-          colorScheme={colorScheme}
-          maximumDate={maximumDate}
-          minimumDate={minimumDate}
-          value={value ?? initialDate ?? today}
-          variant={variant}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+        <ScrollIntoView>
+          <DatePicker
+            accentColor={colors.positive}
+            accessibilityLabel={fieldProps.label}
+            colorScheme={colorScheme}
+            maximumDate={maximumDate}
+            minimumDate={minimumDate}
+            value={value ?? initialDate ?? today}
+            variant={variant}
+            onChange={onChange}
+            onClose={() => setIsOpen(false)}
+          />
+        </ScrollIntoView>
       )}
     </SelectField>
   );

@@ -8,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { maxFontScales } from '../../styles/typography';
 import { Field, type FieldProps } from './Field';
 import { themedStyles } from './styles';
+import { useSelectAll } from './useSelectAll';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -36,6 +37,7 @@ export function TextField({
   onNext,
   isSensitive = false,
   isLarge = false,
+  selectTextOnFocus = false,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -43,6 +45,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const { isMasked } = useFormatter();
   const [isFocused, setIsFocused] = useState(false);
+  const { selection, selectAll } = useSelectAll(value);
   const isValueHidden = isSensitive && isMasked && !isFocused && value !== '';
 
   return (
@@ -61,6 +64,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          autoComplete="off"
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={maxFontScales[isLarge ? 'title' : 'body']}
           placeholderTextColor={colors.textSecondary}
@@ -69,8 +73,12 @@ export function TextField({
           onSubmitEditing={onNext}
           {...inputProps}
           value={isValueHidden ? MASK : value}
+          selection={selection}
           onFocus={() => {
             setIsFocused(true);
+            if (selectTextOnFocus && value !== '') {
+              selectAll();
+            }
             onFocus?.();
           }}
           onBlur={() => {
