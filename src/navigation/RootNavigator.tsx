@@ -4,15 +4,18 @@ import {
   type Theme as NavigationTheme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 
 import { ToastHost } from '../components/Toast/ToastHost';
 import { useHasGoal } from '../hooks/useHasGoal';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { useTheme } from '../hooks/useTheme';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
-import { OnboardingScreen } from './pendingScreens';
 import type { Presentation } from './routes/routeTable';
 import { stackRoutes } from './routes/stackRoutes';
 import { renderSheetLayout, SHEET_OPTIONS } from './SheetLayout';
@@ -20,6 +23,13 @@ import { TAB_BAR_HEIGHT, TabNavigator } from './TabNavigator';
 import type { RootStackParamList, RouteName } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 the default is a back swipe from anywhere, which takes a
+  // rightward drag from a chart or an open swipe row.
+  fullScreenGestureEnabled: false,
+};
 
 /** The height of a form's footer, which a toast must not cover. */
 const FOOTER_HEIGHT = 64;
@@ -87,7 +97,7 @@ function RootStack({ hasGoal }: { hasGoal: boolean }): ReactNode {
         theme={useNavigationTheme()}
         onReady={updateToastOffset}
         onStateChange={updateToastOffset}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           {hasGoal ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />
           ) : (

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StatusBar, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   SafeAreaInsetsContext,
@@ -8,12 +9,16 @@ import {
 } from 'react-native-safe-area-context';
 
 import { useAnimatedFraction } from '../hooks/useAnimatedFraction';
+import { useIsLocked } from '../hooks/useIsLocked';
 import { useStyles } from '../hooks/useStyles';
 import { spacing } from '../styles/tokens';
 import { themedStyles } from './styles';
 
 /** iOS has a full-height sheet of its own. Android gets a drawn one. */
 const HAS_SYSTEM_SHEET = Platform.OS === 'ios';
+/** From iOS 26 the screen behind a sheet is only lightly dimmed. */
+const HAS_DARK_BACKDROP =
+  !HAS_SYSTEM_SHEET || parseInt(String(Platform.Version), 10) < 26;
 const SLIDE_DISTANCE = 64;
 
 export const SHEET_OPTIONS: NativeStackNavigationOptions = HAS_SYSTEM_SHEET
@@ -28,6 +33,17 @@ function SheetInsets({ children }: { children: ReactNode }): ReactNode {
     <SafeAreaInsetsContext value={sheetInsets}>
       {children}
     </SafeAreaInsetsContext>
+  );
+}
+
+/** Keeps the status bar legible over the backdrop, unless that is covered. */
+function SheetStatusBar(): ReactNode {
+  const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
+  return (
+    HAS_DARK_BACKDROP &&
+    isFocused &&
+    !isLocked && <StatusBar barStyle="light-content" />
   );
 }
 
@@ -53,9 +69,14 @@ export function renderSheetLayout({
 }: {
   children: ReactElement;
 }): ReactElement {
-  return HAS_SYSTEM_SHEET ? (
-    <SheetInsets>{children}</SheetInsets>
-  ) : (
-    <DrawnSheet>{children}</DrawnSheet>
+  return (
+    <>
+      <SheetStatusBar />
+      {HAS_SYSTEM_SHEET ? (
+        <SheetInsets>{children}</SheetInsets>
+      ) : (
+        <DrawnSheet>{children}</DrawnSheet>
+      )}
+    </>
   );
 }

@@ -9,13 +9,11 @@ import { Icon, type IconName } from '../components/Icon/Icon';
 import { useHaptics } from '../hooks/useHaptics';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
-import {
-  AllowancesScreen,
-  HoldingsScreen,
-  HomeScreen,
-  PlanScreen,
-  SettingsScreen,
-} from './pendingScreens';
+import { AllowancesScreen } from '../screens/Allowances/AllowancesScreen';
+import { HoldingsScreen } from '../screens/Holdings/HoldingsScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { themedStyles } from './styles';
 import type { TabParamList } from './types';
 import { useOpenDeferredDestination } from './useDeepLinks';

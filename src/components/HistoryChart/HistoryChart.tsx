@@ -1,6 +1,4 @@
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Formatter } from '../../domain/formatter';
 import type { HistoryPoint } from '../../domain/history';
@@ -11,6 +9,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../styles/theme';
 import { SCREEN_MARGIN } from '../../styles/tokens';
 import { formatLongDate } from '../../utils/formatDate';
+import { ScrubArea } from '../ScrubArea/ScrubArea';
 import { projectPoints } from './chartGeometry';
 import { HistoryCanvas } from './HistoryCanvas';
 
@@ -73,23 +72,20 @@ function HistoryChartView({
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={describeHistory(subject, points, formatter)}
-        style={{ height }}
-        onLayout={onLayout}>
-        {width > 0 && points.length > 0 && (
-          <HistoryCanvas
-            line={line}
-            height={height}
-            color={colors[color]}
-            activeIndex={activeIndex}
-          />
-        )}
-      </View>
-    </GestureDetector>
+    <ScrubArea
+      gesture={gesture}
+      accessibilityLabel={describeHistory(subject, points, formatter)}
+      height={height}
+      onLayout={onLayout}>
+      {width > 0 && points.length > 0 && (
+        <HistoryCanvas
+          line={line}
+          height={height}
+          color={colors[color]}
+          activeIndex={activeIndex}
+        />
+      )}
+    </ScrubArea>
   );
 }
 

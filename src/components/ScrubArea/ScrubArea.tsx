@@ -24,7 +24,7 @@ export function ScrubArea({
   children,
 }: ScrubAreaProps): ReactNode {
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"
