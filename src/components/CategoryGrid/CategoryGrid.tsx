@@ -43,6 +43,8 @@ export function CategoryGrid({
     Math.min(fittingColumnCount, categories.length, MAX_COLUMN_COUNT),
     MIN_COLUMN_COUNT,
   );
+  // Rounded down, because three cells of 100 / 3 can overflow a row and wrap.
+  const cellWidthPct = Math.floor(10_000 / columnCount) / 100;
   const isRadioGroup = selectedCategory !== undefined;
 
   return (
@@ -57,7 +59,7 @@ export function CategoryGrid({
         return (
           <View
             key={category}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            style={[styles.cell, { width: `${cellWidthPct}%` }]}>
             <Touchable
               role={isRadioGroup ? 'radio' : 'button'}
               aria-checked={isRadioGroup ? isSelected : undefined}

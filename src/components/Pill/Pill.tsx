@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -28,6 +29,7 @@ export function Pill({
   isDisabled,
 }: PillProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const isLargeText = useIsLargeText();
   const color = variant === 'primary' ? 'textInverse' : 'textPrimary';
   const content = (
     <View style={[styles.pill, styles[variant]]}>
@@ -36,7 +38,7 @@ export function Pill({
         variant="caption"
         weight="medium"
         color={color}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         style={styles.label}>
         {label}
       </Text>

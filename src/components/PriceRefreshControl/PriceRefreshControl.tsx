@@ -3,6 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useManualPriceRefresh } from '../../hooks/useManualPriceRefresh';
 import { useTheme } from '../../hooks/useTheme';
+import { styles } from './styles';
 
 /** On Android a scroll view passes itself and its style to this as props. */
 export function PriceRefreshControl(
@@ -16,6 +17,7 @@ export function PriceRefreshControl(
       colors={[colors.textPrimary]}
       progressBackgroundColor={colors.surface}
       tintColor={colors.textSecondary}
+      style={styles.control}
       {...props}
       refreshing={isRefreshing}
       onRefresh={refreshPrices}

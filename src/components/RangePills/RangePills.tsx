@@ -32,7 +32,10 @@ export function RangePills({ value, onChange }: RangePillsProps): ReactNode {
           haptic="selection"
           onPress={() => onChange(range)}
           style={styles.touchTarget}>
-          <View style={[styles.pill, range === value && styles.selectedPill]}>
+          {/* Android drops the radius of a flattened view that gains a background. */}
+          <View
+            collapsable={false}
+            style={[styles.pill, range === value && styles.selectedPill]}>
             <Text
               variant="caption"
               weight="medium"

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type RefreshControlProps, View } from 'react-native';
+import { Platform, type RefreshControlProps, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -7,6 +7,7 @@ import Animated, {
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useStyles } from '../../hooks/useStyles';
+import { BrandGradient } from '../BrandGradient/BrandGradient';
 import { Screen } from './Screen';
 import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { themedStyles } from './styles';
@@ -44,6 +45,11 @@ export function ScrollScreen({
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={handleScroll}>
+        {isFullBleed && Platform.OS === 'ios' && (
+          <View style={styles.overscrollFill}>
+            <BrandGradient />
+          </View>
+        )}
         {fullBleedHeader}
         <View
           style={[

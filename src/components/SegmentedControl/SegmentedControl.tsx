@@ -44,7 +44,9 @@ export function SegmentedControl<Value>({
             haptic="selection"
             onPress={() => onChange(segment.value)}
             style={styles.touchTarget}>
+            {/* Android drops the radius of a flattened view that gains a background. */}
             <View
+              collapsable={false}
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 weight={isSelected ? 'semiBold' : 'medium'}

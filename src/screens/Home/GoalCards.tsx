@@ -52,7 +52,7 @@ function GoalCard({ plan }: { plan: GoalPlan }): ReactNode {
         <Text variant="section">
           {text}
           {suffix !== undefined && (
-            <Text weight="medium" color="textSecondary">
+            <Text weight="medium" color="textSecondary" style={styles.suffix}>
               {' '}
               {suffix}
             </Text>

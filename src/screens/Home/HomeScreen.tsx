@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PriceNotices } from '../../components/PriceNotices/PriceNotices';
 import { PriceRefreshControl } from '../../components/PriceRefreshControl/PriceRefreshControl';
@@ -14,6 +15,7 @@ import { NetWorthHeader } from './NetWorthHeader';
 import { StaleValuesPrompt } from './StaleValuesPrompt';
 
 export function HomeScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
   const summaryQuery = useNetWorthSummary();
   const holdings = useHoldings().data ?? [];
   const hasHoldings = holdings.length > 0;
@@ -23,7 +25,9 @@ export function HomeScreen(): ReactNode {
       {summary => (
         <ScrollScreen
           fullBleedHeader={<NetWorthHeader summary={summary} />}
-          refreshControl={<PriceRefreshControl />}>
+          refreshControl={
+            <PriceRefreshControl progressViewOffset={insets.top} />
+          }>
           {hasHoldings ? (
             <BalanceCards summary={summary} />
           ) : (

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../styles/tokens';
+import { typography } from '../../styles/typography';
 
 export const CHART_HEIGHT = 104;
 
@@ -36,7 +37,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
-  amountText: { flexShrink: 1 },
+  // On Android the last span of a line sets its height.
+  amountText: { flexShrink: 1, lineHeight: typography.section.lineHeight },
   chart: { marginTop: spacing.sm },
   canvas: { height: CHART_HEIGHT },
   targetLabel: { zIndex: 1, paddingRight: spacing.md },
