@@ -263,7 +263,7 @@ describe('a holding', () => {
   });
 
   test('that used allowance says so before it is deleted', async () => {
-    await renderHoldingDetail([{ ...ISA, paidInThisTaxYearPence: 500_00 }]);
+    await renderHoldingDetail([{ ...ISA, taxYearContributionPence: 500_00 }]);
 
     await chooseMenuAction('Delete holding');
 

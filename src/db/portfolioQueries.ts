@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { type CalendarDate, toCalendarDate } from '../domain/calendarDate';
 import type { Holding } from '../domain/holding';
 import { calculatePositionPence } from '../domain/ledger/replayEntries';
-import { getPriceKey, type Price, type PriceKey } from '../domain/price';
+import { getPriceKey, toPriceId, type Price } from '../domain/price';
 import {
   type NetWorthSummary,
   summariseNetWorth,
@@ -28,7 +28,7 @@ type Activity = [
   lastUpdatedOn: CalendarDate | null,
   lastValuedOn: CalendarDate | null,
   previousValuePence: number | null,
-  movedPence: number,
+  netFlowPence: number,
 ];
 
 function selectLastEntryDate(condition: SQL): SQL {
@@ -55,11 +55,7 @@ async function readActivityByHolding(
   return new Map(rows.map(row => [row[0], row]));
 }
 
-function toPriceId({ kind, ticker }: PriceKey): string {
-  return `${kind}:${ticker}`;
-}
-
-function valueHolding(
+function toValuedHolding(
   holding: Holding,
   priceById: ReadonlyMap<string, Price>,
   activity: Activity | undefined,
@@ -70,7 +66,7 @@ function valueHolding(
     { balancePence: holding.manualValuePence ?? 0, quantity: holding.quantity },
     price?.priceGbp ?? null,
   );
-  const [, updatedOn, valuedOn, previousValuePence = null, movedPence = 0] =
+  const [, updatedOn, valuedOn, previousValuePence = null, netFlowPence = 0] =
     activity ?? [];
   const lastUpdatedOn = updatedOn ?? toCalendarDate(holding.createdAt);
   // Extends the row in place, because copying it doubles this function's time.
@@ -83,7 +79,7 @@ function valueHolding(
     growthPence:
       previousValuePence === null
         ? null
-        : valuePence - previousValuePence - movedPence,
+        : valuePence - previousValuePence - netFlowPence,
   });
 }
 
@@ -99,7 +95,7 @@ export async function readPortfolio(
     previousSnapshot?.date ?? null,
   );
   const holdings = (await listHoldings(executor)).map(holding =>
-    valueHolding(holding, priceById, activityByHolding.get(holding.id)),
+    toValuedHolding(holding, priceById, activityByHolding.get(holding.id)),
   );
   return { holdings, summary: summariseNetWorth(holdings, previousSnapshot) };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ENTRY_TYPES, PAYMENT_SOURCES } from '../domain/entry';
+import { ENTRY_TYPES } from '../domain/entry';
 import { GOAL_TYPES } from '../domain/goal';
 import {
   CATEGORIES,
@@ -8,8 +8,12 @@ import {
   TAX_TREATMENTS,
   WRAPPERS,
 } from '../domain/holding';
-import { MAX_GROWTH_RATE_PCT, MIN_GROWTH_RATE_PCT } from '../domain/limits';
 import { PRICE_KINDS } from '../domain/price';
+import {
+  growthRatePctSchema,
+  paymentSourceSchema,
+  taxYearSchema,
+} from '../domain/valueSchemas';
 import type { TABLES } from './schema';
 
 export type TableName = keyof typeof TABLES;
@@ -24,7 +28,6 @@ const date = z.iso.date();
 const instant = z.iso.datetime({ offset: true });
 /** The numbers that big.js parses. */
 const decimal = z.string().regex(/^-?(\d+(\.\d*)?|\.\d+)(e[-+]?\d{1,3})?$/i);
-const paymentSource = z.enum(PAYMENT_SOURCES);
 
 /**
  * Validates each column of rows that come from outside the database. The type
@@ -43,11 +46,7 @@ export const COLUMN_SCHEMAS: {
     targetDate: date,
     annualSpendPence: pence.nullable(),
     chosenMonthlyPence: pence.nullable(),
-    growthRatePct: z
-      .number()
-      .min(MIN_GROWTH_RATE_PCT)
-      .max(MAX_GROWTH_RATE_PCT)
-      .nullable(),
+    growthRatePct: growthRatePctSchema.nullable(),
     createdAt: instant,
   },
   holdings: {
@@ -70,7 +69,7 @@ export const COLUMN_SCHEMAS: {
     type: z.enum(ENTRY_TYPES),
     amountPence: pence,
     date,
-    taxYear: z.string().regex(/^\d{4}\/\d{2}$/),
+    taxYear: taxYearSchema,
     note: text.nullable(),
     sequence: z.int(),
     quantityDelta: decimal.nullable(),
@@ -79,7 +78,7 @@ export const COLUMN_SCHEMAS: {
     isClosing: flag,
     transferId: text.nullable(),
     counterpartTaxTreatment: z.enum(TAX_TREATMENTS).nullable(),
-    paymentSource: paymentSource.nullable(),
+    paymentSource: paymentSourceSchema,
     isAllowanceOnly: flag,
   },
   snapshots: { date, netWorthPence: signedPence, isBackfilled: flag },
@@ -103,7 +102,7 @@ export const COLUMN_SCHEMAS: {
     id: text,
     holdingId: text,
     amountPence: pence,
-    paymentSource: paymentSource.nullable(),
+    paymentSource: paymentSourceSchema,
     dayOfMonth: z.int().min(1).max(31),
     nextDueDate: date,
     endDate: date.nullable(),

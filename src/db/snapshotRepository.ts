@@ -48,7 +48,7 @@ async function findLatestTotal(
   return row ? { date: row[0], netWorthPence: row[1] } : null;
 }
 
-async function withShares(
+async function attachShares(
   executor: Executor,
   total: SnapshotTotal | null,
 ): Promise<Snapshot | null> {
@@ -78,7 +78,7 @@ export async function findSnapshotBefore(
   executor: Executor,
   date: CalendarDate,
 ): Promise<Snapshot | null> {
-  return withShares(executor, await findSnapshotTotalBefore(executor, date));
+  return attachShares(executor, await findSnapshotTotalBefore(executor, date));
 }
 
 export async function findSnapshotOnOrBefore(
@@ -86,7 +86,7 @@ export async function findSnapshotOnOrBefore(
   date: CalendarDate,
 ): Promise<Snapshot | null> {
   const total = await findLatestTotal(executor, sql`date <= ${date}`);
-  return withShares(executor, total);
+  return attachShares(executor, total);
 }
 
 /** Passes every snapshot to `onPage`, oldest first. */

@@ -12,6 +12,7 @@ import {
 import { createOptionalSchema, moneySchema } from './inputSchemas';
 import { getDefaultPaymentSource } from './ledger/payments';
 import type { ValuedHolding } from './valuedHolding';
+import { paymentSourceSchema } from './valueSchemas';
 
 const YEARLY_CATEGORIES: readonly Category[] = ['property', 'vehicle'];
 
@@ -27,7 +28,7 @@ export interface HoldingUpdate {
 const rowSchema = z.object({
   value: createOptionalSchema(moneySchema),
   contribution: createOptionalSchema(moneySchema),
-  paymentSource: z.custom<PaymentSource | null>(),
+  paymentSource: paymentSourceSchema,
 });
 
 /** `rows` is keyed by holding id. A row that is left blank gives no update. */

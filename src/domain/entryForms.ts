@@ -4,9 +4,9 @@ import type { CalendarDate } from './calendarDate';
 import type { Entry, PaymentSource } from './entry';
 import { formatMoneyInput } from './formatter';
 import {
-  type Category,
-  type Holding,
   isLiability,
+  type Category,
+  type TaxedHolding,
   type TaxTreatment,
 } from './holding';
 import { assetBalanceSchema } from './holdingForm';
@@ -29,6 +29,7 @@ import {
   PRICE_UNITS,
   quantitySchema,
 } from './priceInputSchemas';
+import { paymentSourceSchema } from './valueSchemas';
 
 /** Blank parses to null, for which the ledger uses amount ÷ price. */
 const optionalQuantitySchema = createOptionalSchema(quantitySchema);
@@ -37,7 +38,7 @@ const paymentShape = {
   amount: positiveMoneySchema,
   date: z.string(),
   note: noteSchema,
-  paymentSource: z.custom<PaymentSource | null>(),
+  paymentSource: paymentSourceSchema,
   quantity: optionalQuantitySchema,
 };
 
@@ -101,7 +102,7 @@ interface AmountPreview {
 /** Returns what a contribution to `holding` would record, as it is typed. */
 export function previewAmounts(
   values: Pick<PaymentValues, 'amount' | 'paymentSource'>,
-  holding: Pick<Holding, 'category' | 'wrapper' | 'isaType'>,
+  holding: TaxedHolding,
   counterpartTaxTreatment: TaxTreatment | null = null,
 ): AmountPreview {
   const paidPence = moneySchema.safeParse(values.amount).data ?? null;

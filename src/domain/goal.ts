@@ -20,6 +20,12 @@ export interface Goal {
 /** The fields that the user sets in the goal form. */
 export type GoalDetails = Omit<Goal, 'id' | 'createdAt' | 'chosenMonthlyPence'>;
 
+export type GoalAmounts = Partial<
+  Pick<Goal, 'annualSpendPence' | 'chosenMonthlyPence'>
+>;
+
+export type GoalReference = Pick<Goal, 'id' | 'type'>;
+
 /** Years of spending in a FIRE target, which is a 4% withdrawal rate. */
 export const ANNUAL_SPEND_MULTIPLE = 25;
 

@@ -3,6 +3,7 @@
  * rate is r = (1 + g)^(1/12) - 1. Payments fall at the end of each month. A
  * negative `currentPence` compounds at the same rate.
  */
+import { findLeastInteger } from '../utils/findLeastInteger';
 import { MAX_TARGET_MONTH_COUNT } from './limits';
 
 export const SLIDER_STEP_PENCE = 1_000;
@@ -94,21 +95,8 @@ export function findMonthCountToTarget(
   if (isReachedAfter(0)) {
     return 0;
   }
-  if (!isReachedAfter(MAX_TARGET_MONTH_COUNT)) {
-    return null;
-  }
   // Binary search is valid because the balance is monotonic in the month count.
-  let lowerBound = 0;
-  let upperBound = MAX_TARGET_MONTH_COUNT;
-  while (upperBound - lowerBound > 1) {
-    const midpoint = Math.floor((lowerBound + upperBound) / 2);
-    if (isReachedAfter(midpoint)) {
-      upperBound = midpoint;
-    } else {
-      lowerBound = midpoint;
-    }
-  }
-  return upperBound;
+  return findLeastInteger(MAX_TARGET_MONTH_COUNT, isReachedAfter);
 }
 
 /** Rounds down, so that 100 means the target is met. Clamped to 0-100. */

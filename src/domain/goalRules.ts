@@ -1,22 +1,18 @@
 import { z } from 'zod';
 
 import { type CalendarDate, countCalendarMonthsBetween } from './calendarDate';
-import { type Goal, GOAL_TYPES, type GoalDetails } from './goal';
+import { GOAL_TYPES, type GoalDetails, type GoalReference } from './goal';
 import type { Holding } from './holding';
 import { isGoalInclusionAmbiguous } from './holdingRules';
 import {
-  MAX_BALANCE_PENCE,
-  MAX_GROWTH_RATE_PCT,
   MAX_NAME_LENGTH,
   MAX_TARGET_MONTH_COUNT,
   MAX_TARGET_PENCE,
-  MIN_GROWTH_RATE_PCT,
   MIN_TARGET_PENCE,
 } from './limits';
+import { growthRatePctSchema, penceSchema } from './valueSchemas';
 
 export const MIN_TARGET_MONTH_COUNT = 1;
-
-const penceSchema = z.int().min(0).max(MAX_BALANCE_PENCE);
 
 export const goalAmountsSchema = z.object({
   annualSpendPence: penceSchema.nullable().optional(),
@@ -29,11 +25,7 @@ export const goalDetailsSchema = z.object({
   targetPence: z.int().min(MIN_TARGET_PENCE).max(MAX_TARGET_PENCE),
   targetDate: z.iso.date(),
   annualSpendPence: penceSchema.nullable(),
-  growthRatePct: z
-    .number()
-    .min(MIN_GROWTH_RATE_PCT)
-    .max(MAX_GROWTH_RATE_PCT)
-    .nullable(),
+  growthRatePct: growthRatePctSchema.nullable(),
 }) satisfies z.ZodType<GoalDetails>;
 
 export function assertTargetDateInRange(
@@ -50,8 +42,6 @@ export function assertTargetDateInRange(
     );
   }
 }
-
-type GoalReference = Pick<Goal, 'id' | 'type'>;
 
 /**
  * Returns `holdings` as they are once `goal` is saved and has received

@@ -51,6 +51,9 @@ export interface Holding {
   archivedAt: IsoInstant | null;
 }
 
+/** The fields that determine a tax treatment. */
+export type TaxedHolding = Pick<Holding, 'category' | 'wrapper' | 'isaType'>;
+
 export function isLiability(category: Category): boolean {
   return LIABILITY_CATEGORIES.some(liability => liability === category);
 }
@@ -64,9 +67,7 @@ export function toNetWorthPence(
 }
 
 /** Returns the allowance and access rules that apply to `holding`. */
-export function getTaxTreatment(
-  holding: Pick<Holding, 'category' | 'wrapper' | 'isaType'>,
-): TaxTreatment {
+export function getTaxTreatment(holding: TaxedHolding): TaxTreatment {
   if (holding.wrapper === 'isa') {
     return holding.isaType === 'lifetime' ? 'lifetime_isa' : 'isa';
   }

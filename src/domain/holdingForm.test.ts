@@ -43,7 +43,7 @@ test('every invalid field is reported at once', () => {
 });
 
 test('text left in a hidden field is ignored', () => {
-  const hiddenValues = { ticker: '?', quantity: '?', paidInThisTaxYear: '?' };
+  const hiddenValues = { ticker: '?', quantity: '?', taxYearContribution: '?' };
 
   const result = parseNewHolding('cash', { amount: '1', ...hiddenValues });
 

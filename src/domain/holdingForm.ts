@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { PaymentSource } from './entry';
 import { formatMoneyInput } from './formatter';
-import type { Goal } from './goal';
+import type { GoalReference } from './goal';
 import {
   type Category,
   getTaxTreatment,
@@ -46,7 +46,7 @@ export interface HoldingFormValues {
   quantity: string;
   price: string;
   priceUnit: PriceUnit;
-  paidInThisTaxYear: string;
+  taxYearContribution: string;
   /** Null means the default of the wrapper. */
   paymentSource: PaymentSource | null;
   goalId: string;
@@ -54,8 +54,6 @@ export interface HoldingFormValues {
   /** Replaces `countsTowardGoal` where it has no safe default. */
   goalInclusionAnswer: 'yes' | 'no' | null;
 }
-
-type GoalReference = Pick<Goal, 'id' | 'type'>;
 
 export const assetBalanceSchema = createMoneySchema({
   negative: 'If you owe this, add it under “I owe”. An overdraft is a loan',
@@ -76,7 +74,7 @@ export function createNewHoldingValues(
     quantity: '',
     price: '',
     priceUnit: 'pounds',
-    paidInThisTaxYear: '',
+    taxYearContribution: '',
     paymentSource: null,
     goalId,
     countsTowardGoal: true,
@@ -207,11 +205,11 @@ export function createHoldingFormSchema(
     ...(editedHolding?.archivedAt
       ? getClosedValue(editedHolding)
       : parseValue(context, values, editedHolding)),
-    paidInThisTaxYearPence: parseFormField(
+    taxYearContributionPence: parseFormField(
       context,
-      'paidInThisTaxYear',
+      'taxYearContribution',
       createOptionalSchema(moneySchema),
-      getTaxTreatment(values) === 'taxable' ? '' : values.paidInThisTaxYear,
+      getTaxTreatment(values) === 'taxable' ? '' : values.taxYearContribution,
     ),
     paymentSource: values.paymentSource ?? getDefaultPaymentSource(values),
     goalId: values.goalId,

@@ -1,10 +1,10 @@
 import type { GoalType } from './goal';
 import {
-  type Category,
   getTaxTreatment,
-  type Holding,
-  type Wrapper,
   WRAPPERS,
+  type Category,
+  type TaxedHolding,
+  type Wrapper,
 } from './holding';
 
 export type TickerPolicy = 'required' | 'optional' | 'none';
@@ -50,7 +50,7 @@ export const CATEGORY_RULES: Record<Category, CategoryRules> = {
   credit_card: UNWRAPPED_RULES,
 };
 
-const ILLIQUID_CATEGORIES: readonly Category[] = [
+export const ILLIQUID_CATEGORIES: readonly Category[] = [
   'property',
   'vehicle',
   'mortgage',
@@ -61,7 +61,7 @@ const ILLIQUID_CATEGORIES: readonly Category[] = [
  * be spent on the goal: a home would put a retirement goal "on track".
  */
 export function isGoalInclusionAmbiguous(
-  holding: Pick<Holding, 'category' | 'wrapper' | 'isaType'>,
+  holding: TaxedHolding,
   goalType: GoalType,
 ): boolean {
   return (

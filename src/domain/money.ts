@@ -73,6 +73,10 @@ export function calculateMarketValuePence(
   return new Big(quantity).times(priceGbp).times(100).round().toNumber();
 }
 
+export function roundDownToPound(pence: number): number {
+  return Math.floor(pence / 100) * 100;
+}
+
 export function roundUpToPound(pence: number): number {
   return Math.ceil(pence / 100) * 100;
 }

@@ -38,6 +38,10 @@ export function getPriceKey({
   return ticker === null ? null : { kind: getPriceKind(category), ticker };
 }
 
+export function toPriceId({ kind, ticker }: PriceKey): string {
+  return `${kind}:${ticker}`;
+}
+
 export function isSamePriceKey(
   first: PriceKey | null,
   second: PriceKey | null,

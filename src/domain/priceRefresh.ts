@@ -1,4 +1,4 @@
-import { getPriceKey, type PriceKey } from './price';
+import { getPriceKey, toPriceId, type PriceKey } from './price';
 import type { ValuedHolding } from './valuedHolding';
 
 export const PRICE_STALE_TIME_MS = 15 * 60_000;
@@ -18,7 +18,7 @@ export function listPriceKeys(holdings: readonly ValuedHolding[]): PriceKey[] {
   for (const holding of holdings) {
     const priceKey = getPriceKey(holding);
     if (priceKey !== null && holding.archivedAt === null) {
-      priceKeys.set(`${priceKey.kind}:${priceKey.ticker}`, priceKey);
+      priceKeys.set(toPriceId(priceKey), priceKey);
     }
   }
   return [...priceKeys.values()];

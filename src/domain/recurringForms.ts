@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { CalendarDate } from './calendarDate';
 import type { ConfirmedPayment } from './duePayments';
-import type { PaymentSource } from './entry';
 import { formatMoneyInput } from './formatter';
 import type { Holding } from './holding';
 import { createOptionalSchema, positiveMoneySchema } from './inputSchemas';
@@ -16,6 +15,7 @@ import type {
   RecurringContributionDetails,
 } from './recurringContribution';
 import { calculateNextDueDate } from './recurringSchedule';
+import { paymentSourceSchema } from './valueSchemas';
 
 const DAY_MESSAGE = 'Enter a day from 1 to 31';
 
@@ -27,7 +27,7 @@ export const dayOfMonthSchema = z
 
 const recurringFieldsSchema = z.object({
   amount: positiveMoneySchema,
-  paymentSource: z.custom<PaymentSource | null>(),
+  paymentSource: paymentSourceSchema,
   dayOfMonth: dayOfMonthSchema,
   endDate: z.string().nullable(),
   isPaused: z.boolean(),
@@ -72,7 +72,7 @@ export function toRecurringValues(
 export const duePaymentFormSchema = z
   .object({
     amount: positiveMoneySchema,
-    paymentSource: z.custom<PaymentSource | null>(),
+    paymentSource: paymentSourceSchema,
     quantity: createOptionalSchema(quantitySchema),
     date: z.string(),
   })

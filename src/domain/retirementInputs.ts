@@ -1,6 +1,7 @@
 /** Derives the inputs of a retirement projection from the user's records. */
 import { calculateAge, type CalendarDate } from './calendarDate';
 import { getTaxTreatment, type Holding, toNetWorthPence } from './holding';
+import { ILLIQUID_CATEGORIES } from './holdingRules';
 import { MAX_AGE } from './limits';
 import type { RetirementInputs } from './retirementYear';
 import type { Settings } from './settings/settings';
@@ -13,12 +14,6 @@ import { getUkFigures } from './ukFigures';
 import type { ValuedHolding } from './valuedHolding';
 
 const MIN_FALLBACK_YEAR_COUNT = 5;
-
-const UNSPENDABLE_CATEGORIES: readonly Holding['category'][] = [
-  'property',
-  'vehicle',
-  'mortgage',
-];
 
 export interface RetirementHolding {
   holding: ValuedHolding;
@@ -59,7 +54,7 @@ export function listRetirementHoldings(
   return holdings
     .filter(
       ({ archivedAt, category }) =>
-        archivedAt === null && !UNSPENDABLE_CATEGORIES.includes(category),
+        archivedAt === null && !ILLIQUID_CATEGORIES.includes(category),
     )
     .map(holding => {
       const balance = getBalanceKind(holding);

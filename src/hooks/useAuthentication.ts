@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
+import { subscribeToForeground } from '../services/appLifecycle';
 import type {
   AuthenticationMethod,
   AuthenticationResult,
@@ -34,12 +35,7 @@ export function useAuthenticationMethod(): AuthenticationMethod | undefined {
   });
 
   useEffect(
-    () =>
-      appLifecycle.subscribe(state => {
-        if (state === 'active') {
-          refetch();
-        }
-      }),
+    () => subscribeToForeground(appLifecycle, refetch),
     [appLifecycle, refetch],
   );
   return data;

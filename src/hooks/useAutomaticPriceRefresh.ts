@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { subscribeToForeground } from '../services/appLifecycle';
 import { useIsConnected } from './useIsConnected';
 import { usePriceRefresh } from './usePriceRefresh';
 import { useServices } from './useServices';
@@ -15,10 +16,6 @@ export function useAutomaticPriceRefresh(): void {
       return undefined;
     }
     refreshPrices('stale');
-    return appLifecycle.subscribe(state => {
-      if (state === 'active') {
-        refreshPrices('stale');
-      }
-    });
+    return subscribeToForeground(appLifecycle, () => refreshPrices('stale'));
   }, [appLifecycle, isConnected, refreshPrices]);
 }

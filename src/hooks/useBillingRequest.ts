@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { Entitlement } from '../services/billing';
-import { TIMED_OUT, withTimeout } from '../utils/withTimeout';
-import { useApplyEntitlement } from './useEntitlementSync';
+import { TIMED_OUT, waitWithTimeout } from '../utils/waitWithTimeout';
+import { useApplyEntitlement } from './useApplyEntitlement';
 import { useServices } from './useServices';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -33,7 +33,7 @@ export function useBillingRequest(
   async function sendRequest(): Promise<void> {
     setIsBusy(true);
     if (
-      (await withTimeout(waitForAnswer(), REQUEST_TIMEOUT_MS)) === TIMED_OUT
+      (await waitWithTimeout(waitForAnswer(), REQUEST_TIMEOUT_MS)) === TIMED_OUT
     ) {
       onOutcome('timedOut');
     }

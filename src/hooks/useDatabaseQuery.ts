@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { useDatabase } from './useDatabase';
 
 /** The prefix of every database query's key. Each write invalidates it. */
-export const DATABASE_QUERY_KEY = ['database'] as const;
+const DATABASE_QUERY_KEY = ['database'] as const;
 
 /**
  * Refetches the mounted queries and discards the others, so that no screen

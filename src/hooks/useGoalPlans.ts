@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 
 import { buildGoalPlans, type GoalPlan } from '../domain/goalPlan';
-import { type DerivedQuery, useGoals, useSelectedGoal } from './useGoals';
+import type { QueryState } from '../types/queryState';
+import { useGoals, useSelectedGoal } from './useGoals';
 import { useHoldings } from './useHoldings';
 import { useIsPro } from './useIsPro';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
 /** One plan for each goal, oldest first. */
-export function useGoalPlans(): DerivedQuery<GoalPlan[]> {
+export function useGoalPlans(): QueryState<GoalPlan[]> {
   const { data: goals, isError: hasGoalsError } = useGoals();
   const { data: holdings, isError: hasHoldingsError } = useHoldings();
   const { growthRatePct: defaultGrowthRatePct } = useSettings();
@@ -25,7 +26,7 @@ export function useGoalPlans(): DerivedQuery<GoalPlan[]> {
   return { data, isError: hasGoalsError || hasHoldingsError };
 }
 
-export function useSelectedGoalPlan(): DerivedQuery<GoalPlan> {
+export function useSelectedGoalPlan(): QueryState<GoalPlan> {
   const { data: plans, isError } = useGoalPlans();
   const { data: selectedGoal } = useSelectedGoal();
   return {

@@ -1,8 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Operation } from '../operations/operation';
@@ -32,13 +28,4 @@ export function useRunOperation(): RunOperation {
     },
     [database, clock, generateId, queryClient],
   );
-}
-
-export function useOperation<Input, Result>(
-  operation: Operation<Input, Result>,
-): UseMutationResult<Result, Error, Input> {
-  const runOperation = useRunOperation();
-  return useMutation({
-    mutationFn: (input: Input) => runOperation(operation, input),
-  });
 }

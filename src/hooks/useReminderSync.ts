@@ -10,6 +10,7 @@ import {
   type Reminder,
 } from '../domain/reminders';
 import { addTaxYears, getTaxYear } from '../domain/taxYear';
+import { subscribeToForeground } from '../services/appLifecycle';
 import type { ScheduledNotification } from '../services/notifications';
 import { useAllowanceFlows } from './useAllowances';
 import { useIsPro } from './useIsPro';
@@ -86,12 +87,7 @@ export function useReminderSync(): void {
 
   // The user may have changed the permission in the system settings.
   useEffect(
-    () =>
-      appLifecycle.subscribe(state => {
-        if (state === 'active') {
-          refetch();
-        }
-      }),
+    () => subscribeToForeground(appLifecycle, refetch),
     [appLifecycle, refetch],
   );
 }

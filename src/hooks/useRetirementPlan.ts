@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { GoalPlan } from '../domain/goalPlan';
@@ -12,6 +11,7 @@ import {
 } from '../domain/retirementInputs';
 import type { RetirementInputs } from '../domain/retirementYear';
 import type { Settings } from '../domain/settings/settings';
+import type { QueryState } from '../types/queryState';
 import { useSelectedGoalPlan } from './useGoalPlans';
 import { useHoldings } from './useHoldings';
 import { useSettings } from './useSettings';
@@ -43,10 +43,7 @@ function calculateOutlook(
 }
 
 /** The retirement plan of the selected goal. */
-export function useRetirementPlan(): Pick<
-  UseQueryResult<RetirementPlan>,
-  'data' | 'isError'
-> {
+export function useRetirementPlan(): QueryState<RetirementPlan> {
   const goalPlanQuery = useSelectedGoalPlan();
   const holdingsQuery = useHoldings();
   const settings = useSettings();

@@ -1,12 +1,8 @@
-import type { Goal } from '../domain/goal';
+import type { GoalAmounts } from '../domain/goal';
 import type { Settings } from '../domain/settings/settings';
 import { setGoalAmounts } from '../operations/goalOperations';
 import { useRunOperation } from './useOperation';
 import { useSettings, useUpdateSettings } from './useSettings';
-
-export type GoalAmounts = Partial<
-  Pick<Goal, 'annualSpendPence' | 'chosenMonthlyPence'>
->;
 
 /**
  * Assumptions are split between the goal and the settings, which share no

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { subscribeToForeground } from '../services/appLifecycle';
 import { useServices } from './useServices';
 
 /** A mail draft or an upload can read a file long after the sheet has closed. */
@@ -18,10 +19,6 @@ export function useSharedFileCleanup(): void {
     }
 
     deleteExpiredFiles();
-    return appLifecycle.subscribe(state => {
-      if (state === 'active') {
-        deleteExpiredFiles();
-      }
-    });
+    return subscribeToForeground(appLifecycle, deleteExpiredFiles);
   }, [appLifecycle, files]);
 }

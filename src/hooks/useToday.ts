@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { useEffect } from 'react';
 
 import { type CalendarDate, toCalendarDate } from '../domain/calendarDate';
+import { subscribeToForeground } from '../services/appLifecycle';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { setToday } from '../store/slices/calendarSlice';
 import { useServices } from './useServices';
@@ -27,11 +28,7 @@ export function useTodaySync(): void {
     }
 
     refreshToday();
-    const unsubscribe = appLifecycle.subscribe(state => {
-      if (state === 'active') {
-        refreshToday();
-      }
-    });
+    const unsubscribe = subscribeToForeground(appLifecycle, refreshToday);
     return () => {
       unsubscribe();
       clearTimeout(midnightTimer);

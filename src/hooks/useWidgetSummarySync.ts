@@ -7,10 +7,11 @@ import {
   serializeWidgetSummary,
   type WidgetContent,
 } from '../domain/widgetSummary';
+import { subscribeToForeground } from '../services/appLifecycle';
 import type { Services } from '../services/services';
 import { useFormatter } from './useFormatter';
 import { useSelectedGoalPlan } from './useGoalPlans';
-import { useHasGoal } from './useHasGoal';
+import { useHasGoal } from './useGoals';
 import { useNetWorthSummary } from './useHoldings';
 import { useIsPro } from './useIsPro';
 import { useServices } from './useServices';
@@ -71,10 +72,6 @@ export function useWidgetSummarySync(): void {
     }
     publish(content);
     // Publishing on each foreground retries a failure.
-    return services.appLifecycle.subscribe(state => {
-      if (state === 'active') {
-        publish(content);
-      }
-    });
+    return subscribeToForeground(services.appLifecycle, () => publish(content));
   }, [content, publish, services]);
 }

@@ -11,7 +11,7 @@ import {
 import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 
 import { ToastHost } from '../components/Toast/ToastHost';
-import { useHasGoal } from '../hooks/useHasGoal';
+import { useHasGoal } from '../hooks/useGoals';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { useTheme } from '../hooks/useTheme';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';

@@ -27,10 +27,9 @@ import type { OutgoingFile } from '../services/files';
 import {
   createProgressReporter,
   type ProgressListener,
+  type ProgressReporter,
 } from '../utils/progress';
 import type { OperationContext } from './operation';
-
-type ProgressReporter = (fraction: number) => Promise<void>;
 
 function indexNames(
   records: { id: string; name: string }[],

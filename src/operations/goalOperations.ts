@@ -8,7 +8,7 @@ import {
 } from '../db/goalRepository';
 import { listHoldings, updateHoldingGoal } from '../db/holdingRepository';
 import { toCalendarDate } from '../domain/calendarDate';
-import type { Goal, GoalDetails } from '../domain/goal';
+import type { Goal, GoalAmounts, GoalDetails } from '../domain/goal';
 import {
   assertTargetDateInRange,
   goalAmountsSchema,
@@ -134,9 +134,7 @@ function restoreGoal(
 /** An omitted amount is left unchanged. */
 export async function setGoalAmounts(
   { database }: OperationContext,
-  input: { goalId: string } & Partial<
-    Pick<Goal, 'annualSpendPence' | 'chosenMonthlyPence'>
-  >,
+  input: { goalId: string } & GoalAmounts,
 ): Promise<void> {
   const amounts = goalAmountsSchema.parse(input);
   await database.transaction(executor =>

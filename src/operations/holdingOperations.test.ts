@@ -26,7 +26,7 @@ describe('addHolding', () => {
     const isaId = await ledger.addHolding({
       wrapper: 'isa',
       balancePence: 9_000_00,
-      paidInThisTaxYearPence: 4_000_00,
+      taxYearContributionPence: 4_000_00,
     });
 
     expect(await ledger.getEntries(isaId)).toMatchObject([

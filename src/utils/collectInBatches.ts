@@ -1,5 +1,7 @@
 import { Semaphore } from 'async-mutex';
 
+import { TIMED_OUT, waitWithTimeout } from './waitWithTimeout';
+
 interface BatchOptions<Result> {
   maxConcurrency: number;
   /** The longest that a result waits for slower tasks. */
@@ -23,25 +25,12 @@ export async function collectInBatches<Result>(
 
   let isComplete = false;
   while (!isComplete) {
-    isComplete = await waitForCompletion(completion, flushIntervalMs);
+    isComplete =
+      (await waitWithTimeout(completion, flushIntervalMs)) !== TIMED_OUT;
     if (results.length > 0) {
       await onBatch(results.splice(0));
     }
   }
   const outcomes = await completion;
   return outcomes.filter(({ status }) => status === 'rejected').length;
-}
-
-/** Resolves with false if `timeoutMs` elapses first. */
-function waitForCompletion(
-  completion: Promise<unknown>,
-  timeoutMs: number,
-): Promise<boolean> {
-  return new Promise(resolve => {
-    const timeoutId = setTimeout(() => resolve(false), timeoutMs);
-    completion.then(() => {
-      clearTimeout(timeoutId);
-      resolve(true);
-    });
-  });
 }

@@ -1,6 +1,8 @@
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+export type ProgressReporter = (fraction: number) => Promise<void>;
+
 const REPORT_INTERVAL_MS = 50;
 
 /** Lets pending renders and touches run before more synchronous work. */
@@ -14,7 +16,7 @@ export function yieldToEventLoop(): Promise<void> {
  */
 export function createProgressReporter(
   onProgress?: ProgressListener,
-): (fraction: number) => Promise<void> {
+): ProgressReporter {
   let nextReportTime = 0;
   return async fraction => {
     if (onProgress && performance.now() >= nextReportTime) {

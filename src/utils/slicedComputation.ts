@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './progress';
+
 /** A computation that yields wherever it can be paused. */
 export type SlicedComputation<Result> = Generator<void, Result, void>;
 
@@ -22,7 +24,7 @@ export async function runInSlices<Result>(
   let sliceEndTime = 0;
   for (;;) {
     if (performance.now() >= sliceEndTime) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndTime = performance.now() + SLICE_DURATION_MS;
     }
     if (signal.aborted) {

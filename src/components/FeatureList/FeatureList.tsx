@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Tone } from '../../styles/tones';
+import { ListCard } from '../Card/ListCard';
 import type { IconName } from '../Icon/Icon';
 import { IconBadge } from '../IconBadge/IconBadge';
 import { ListRow } from '../ListRow/ListRow';
@@ -12,13 +13,25 @@ export interface Feature {
   subtitle: string;
 }
 
-export function FeatureList({ features }: { features: Feature[] }): ReactNode {
-  return features.map(({ icon, tone, title, subtitle }) => (
+interface FeatureListProps {
+  features: Feature[];
+}
+
+function renderFeature({ icon, tone, title, subtitle }: Feature): ReactNode {
+  return (
     <ListRow
       key={title}
       leading={<IconBadge icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
     />
-  ));
+  );
+}
+
+export function FeatureList({ features }: FeatureListProps): ReactNode {
+  return features.map(renderFeature);
+}
+
+export function FeatureCard({ features }: FeatureListProps): ReactNode {
+  return <ListCard>{features.map(renderFeature)}</ListCard>;
 }

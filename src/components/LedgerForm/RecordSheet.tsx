@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import type { QueryState } from '../../types/queryState';
 import { EmptyState } from '../EmptyState/EmptyState';
-import { type QueryState, QueryView } from '../QueryView/QueryView';
+import { QueryView } from '../QueryView/QueryView';
 import { Sheet } from '../Sheet/Sheet';
 
 interface RecordSheetProps<Data> {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { isSamePriceKey } from '../../domain/price';
+import { isSamePriceKey, toPriceId } from '../../domain/price';
 import { listPriceKeys } from '../../domain/priceRefresh';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useIsConnected } from '../../hooks/useIsConnected';
@@ -66,10 +66,7 @@ export function PriceNotices({ holdings }: PriceNoticesProps): ReactNode {
         holdings={pricedHoldings.filter(holding => holding.price === null)}
       />
       {prices.map(price => (
-        <PendingPriceNotice
-          key={`${price.kind}:${price.ticker}`}
-          price={price}
-        />
+        <PendingPriceNotice key={toPriceId(price)} price={price} />
       ))}
     </>
   );

@@ -2,17 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRefetchFailedQueries } from '../../hooks/useRefetchFailedQueries';
+import type { QueryState } from '../../types/queryState';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { IconBadge } from '../IconBadge/IconBadge';
 import { Spinner } from '../Spinner/Spinner';
 import { styles } from './styles';
-
-/** The part of a query result that a hook combining several queries returns. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  isError: boolean;
-}
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;

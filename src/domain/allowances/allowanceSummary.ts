@@ -1,4 +1,5 @@
 import { type CalendarDate, countCalendarMonthsBetween } from '../calendarDate';
+import { roundDownToPound } from '../money';
 import {
   type AllowanceSettings,
   getAllowanceLimitPence,
@@ -119,7 +120,7 @@ export function calculateMonthlyFillPence(
   if (monthCount < 2 || remainingPence < monthCount * 100) {
     return null;
   }
-  return Math.floor(remainingPence / monthCount / 100) * 100;
+  return roundDownToPound(remainingPence / monthCount);
 }
 
 /** From `currentTaxYear` back to the earliest of `flows` with known limits. */

@@ -31,7 +31,7 @@ import {
 
 type EntryChanges = Omit<UpdateEntryInput, 'entryId' | 'counterpartQuantity'>;
 
-function takeEntry(ledger: Ledger, entryId: string): [Entry, number] {
+function extractEntry(ledger: Ledger, entryId: string): [Entry, number] {
   const index = ledger.entries.findIndex(entry => entry.id === entryId);
   const entry = ledger.entries[index];
   if (!entry) {
@@ -46,7 +46,7 @@ function followsClosing(ledger: Ledger, index: number): boolean {
   return entries[findPreviousIndex(entries, index)]?.isClosing ?? false;
 }
 
-/** `index` is where `entry` was before `takeEntry` removed it. */
+/** `index` is where `entry` was before `extractEntry` removed it. */
 function isBetweenPeriods(
   ledger: Ledger,
   entry: Entry,
@@ -176,7 +176,7 @@ export function editEntry(
   entryId: string,
   changes: EntryChanges,
 ): void {
-  const [oldEntry, oldIndex] = takeEntry(ledger, entryId);
+  const [oldEntry, oldIndex] = extractEntry(ledger, entryId);
   const { date = oldEntry.date, note = oldEntry.note } = changes;
   // An unchanged date is in the future if the device clock has moved back.
   const newDate =
@@ -199,7 +199,7 @@ export function editEntry(
 
 /** Deleting the last closing entry reopens the holding with no gap. */
 export function removeEntry(ledger: Ledger, entryId: string): void {
-  const [entry, index] = takeEntry(ledger, entryId);
+  const [entry, index] = extractEntry(ledger, entryId);
   if (isBetweenPeriods(ledger, entry, index)) {
     throw new LedgerError('periodBoundary', ledger.holding.id);
   }

@@ -139,13 +139,13 @@ export function setCurrentValue(
 export function addAllowanceOnlyPayment(
   context: LedgerContext,
   ledger: Ledger,
-  { paidInThisTaxYearPence, ...input }: AddHoldingInput,
+  { taxYearContributionPence, ...input }: AddHoldingInput,
 ): void {
-  if (!paidInThisTaxYearPence || getTaxTreatment(input) === 'taxable') {
+  if (!taxYearContributionPence || getTaxTreatment(input) === 'taxable') {
     return;
   }
   const paymentSource = getApplicablePaymentSource(input, input.paymentSource);
-  const paidPence = validateBalance(paidInThisTaxYearPence);
+  const paidPence = validateBalance(taxYearContributionPence);
   ledger.entries.push(
     createEntry(context, ledger, {
       type: 'contribution',

@@ -26,8 +26,8 @@ export type HoldingInput = HoldingDetails & (ManualValue | PricedValue);
 
 export type AddHoldingInput = HoldingInput & {
   /** "Paid in since 6 April". Ignored outside ISAs and pensions. */
-  paidInThisTaxYearPence?: number | null;
-  /** How `paidInThisTaxYearPence` was paid into a pension. */
+  taxYearContributionPence?: number | null;
+  /** How `taxYearContributionPence` was paid into a pension. */
   paymentSource?: PaymentSource | null;
 };
 

@@ -1,11 +1,13 @@
 import Big from 'big.js';
 
 import type { Entry, PaymentSource } from '../entry';
-import { getTaxTreatment, type Holding, type TaxTreatment } from '../holding';
+import {
+  getTaxTreatment,
+  type TaxedHolding,
+  type TaxTreatment,
+} from '../holding';
 import { MAX_QUANTITY_DECIMAL_PLACES } from '../limits';
 import { calculateMarketValuePence } from '../money';
-
-type TaxedHolding = Pick<Holding, 'category' | 'wrapper' | 'isaType'>;
 
 /** The provider adds basic-rate relief, so the saver pays 80% of the gross. */
 const NET_OF_RELIEF_PCT = 80;

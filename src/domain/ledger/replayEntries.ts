@@ -116,7 +116,7 @@ function derivePricedFields(entry: Entry, period: Period): DerivedFields {
   return { type, amountPence, quantityDelta, changePence };
 }
 
-function withDerivedFields(
+function applyDerivedFields(
   entry: Entry,
   fields: DerivedFields,
   sequence: number,
@@ -195,7 +195,7 @@ export function replayEntries(
     const fields = period.isPriced
       ? derivePricedFields(entry, period)
       : deriveManualFields(entry, period, isDebt);
-    const replayedEntry = withDerivedFields(entry, fields, sequence);
+    const replayedEntry = applyDerivedFields(entry, fields, sequence);
     const position = advancePeriod(period, replayedEntry);
     if (
       isNegative(position) &&

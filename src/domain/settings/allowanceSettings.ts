@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_BALANCE_PENCE } from '../limits';
 import type { TaxYear } from '../taxYear';
 import { getUkFigures } from '../ukFigures';
-
-const taxYearSchema = z.string().regex(/^\d{4}\/\d{2}$/);
-const penceSchema = z.int().nonnegative().max(MAX_BALANCE_PENCE);
+import { penceSchema, taxYearSchema } from '../valueSchemas';
 
 /**
  * Each value applies from its tax year until the next key. Null means the

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 
-import {
-  MAX_AGE,
-  MAX_GROWTH_RATE_PCT,
-  MIN_AGE,
-  MIN_GROWTH_RATE_PCT,
-} from '../limits';
+import { MAX_AGE, MIN_AGE } from '../limits';
+import { growthRatePctSchema } from '../valueSchemas';
 import { allowanceSettingsShape } from './allowanceSettings';
 import { retirementSettingsShape } from './retirementSettings';
 
@@ -18,11 +14,7 @@ export type Appearance = (typeof APPEARANCES)[number];
  */
 export const settingsSchema = z.object({
   birthDate: z.iso.date().nullable().default(null),
-  growthRatePct: z
-    .number()
-    .min(MIN_GROWTH_RATE_PCT)
-    .max(MAX_GROWTH_RATE_PCT)
-    .default(5),
+  growthRatePct: growthRatePctSchema.default(5),
   pensionAccessAge: z.int().min(MIN_AGE).max(MAX_AGE).default(57),
   privacyMode: z.boolean().default(false),
   appearance: z.enum(APPEARANCES).default('system'),

@@ -16,6 +16,7 @@ import {
 import { TABLES } from '../../db/schema';
 import { BackupError } from '../../domain/backup/backupError';
 import { settingsSchema } from '../../domain/settings/settings';
+import type { ProgressReporter } from '../../utils/progress';
 
 const LINE_FEED = 0x0a;
 
@@ -32,7 +33,6 @@ const pageSchema = z.object({
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
-type ReportProgress = (fraction: number) => Promise<void>;
 
 export interface BackupContent extends Manifest {
   tables: { [Name in TableName]: TableRow<Name>[] };
@@ -57,7 +57,7 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
 export async function encodeBackupContent(
   executor: Executor,
   manifest: Manifest,
-  reportProgress: ReportProgress,
+  reportProgress: ProgressReporter,
 ): Promise<Uint8Array> {
   const totalRowCount = await countAllRows(executor);
   const lines = [encodeLine(manifest)];
@@ -113,7 +113,7 @@ function createRowValidator(): (table: TableName, rows: UnknownRow[]) => void {
 
 async function parseLines(
   [manifestLine, ...pageLines]: Uint8Array[],
-  reportProgress: ReportProgress,
+  reportProgress: ProgressReporter,
 ): Promise<BackupContent> {
   const manifest = manifestSchema.parse(decodeLine(manifestLine));
   const tables: BackupContent['tables'] = {
@@ -142,7 +142,7 @@ async function parseLines(
 /** Validates every value. Rejects with `BackupError`. */
 export async function parseBackupContent(
   plaintext: Uint8Array,
-  reportProgress: ReportProgress,
+  reportProgress: ProgressReporter,
 ): Promise<BackupContent> {
   try {
     return await parseLines(splitLines(plaintext), reportProgress);

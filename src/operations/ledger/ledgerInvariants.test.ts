@@ -107,7 +107,7 @@ test('snapshots add up, and a refusal or an undo restores every row', async () =
         await ledger.addHolding({
           ...fund,
           balancePence: 900_00,
-          paidInThisTaxYearPence: 1_00,
+          taxYearContributionPence: 1_00,
         }),
         await ledger.addHolding({ ...fund, ticker: 'VOD', quantity: '500' }),
         await ledger.addHolding({ category: 'loan', balancePence: 900_00 }),

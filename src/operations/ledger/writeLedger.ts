@@ -36,23 +36,23 @@ async function deleteRemovedHoldings(session: LedgerSession): Promise<void> {
 async function saveSession(session: LedgerSession): Promise<void> {
   const { executor, today } = session;
   const changes = await calculateSessionChanges(session);
-  const collect = <Key extends keyof LedgerChanges>(
+  const collectRows = <Key extends keyof LedgerChanges>(
     key: Key,
   ): LedgerChanges[Key][number][] =>
     changes.flatMap<LedgerChanges[Key][number]>(change => change[key]);
 
-  const savedEntries = collect('savedEntries');
-  const savedShares = collect('savedShares');
-  await upsertRows(executor, holdings, collect('savedHoldings'));
-  await deleteEntries(executor, collect('deletedEntryIds'));
+  const savedEntries = collectRows('savedEntries');
+  const savedShares = collectRows('savedShares');
+  await upsertRows(executor, holdings, collectRows('savedHoldings'));
+  await deleteEntries(executor, collectRows('deletedEntryIds'));
   await upsertRows(executor, entries, savedEntries);
   await deleteRemovedHoldings(session);
-  await deleteShares(executor, collect('deletedShares'));
+  await deleteShares(executor, collectRows('deletedShares'));
   await upsertRows(executor, snapshotShares, savedShares);
   const usedDates = [...savedEntries, ...savedShares].map(row => row.date);
   await ensureSnapshots(executor, today, usedDates);
-  await addToSnapshotTotals(executor, collect('totalSteps'));
-  await deleteUnusedBackfilledSnapshots(executor, collect('vacatedDates'));
+  await addToSnapshotTotals(executor, collectRows('totalSteps'));
+  await deleteUnusedBackfilledSnapshots(executor, collectRows('vacatedDates'));
 }
 
 /**

@@ -11,7 +11,7 @@ import {
   ALLOWANCE_NAMES,
   type AllowanceKind,
 } from '../../domain/allowances/allowanceUsage';
-import { roundUpToPound } from '../../domain/money';
+import { roundDownToPound, roundUpToPound } from '../../domain/money';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { themedStyles } from './styles';
@@ -60,7 +60,7 @@ export function AllowanceCard({
   const { limitPence, usedPence, remainingPence, excessPence } = allowance;
   const allowanceName = `${ALLOWANCE_NAMES[kind]} allowance`;
   // Whole pounds are rounded so that paying what is shown never passes the limit.
-  const remainingText = formatPounds(remainingPence - (remainingPence % 100));
+  const remainingText = formatPounds(roundDownToPound(remainingPence));
   const usedText = formatPounds(roundUpToPound(usedPence));
   // The limits are public, so the bar's length would disclose the amount.
   const usedFraction = isMasked ? 0 : usedPence / Math.max(1, limitPence);

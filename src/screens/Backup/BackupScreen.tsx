@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { BadgeMessage } from '../../components/BadgeMessage/BadgeMessage';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
-import { ListCard } from '../../components/Card/ListCard';
+import {
+  FeatureCard,
+  type Feature,
+} from '../../components/FeatureList/FeatureList';
 import { Heading } from '../../components/Heading/Heading';
-import { IconBadge } from '../../components/IconBadge/IconBadge';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { ScrollScreen } from '../../components/Screen/ScrollScreen';
 import { useSettings } from '../../hooks/useSettings';
@@ -15,6 +16,27 @@ import { useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
 import { formatLastBackup } from '../../utils/formatLastBackup';
 import { themedStyles } from './styles';
+
+const FEATURES: Feature[] = [
+  {
+    icon: 'file-check-outline',
+    tone: 'cyan',
+    title: 'Everything in one file',
+    subtitle: 'Holdings, history, goals and settings',
+  },
+  {
+    icon: 'key-outline',
+    tone: 'violet',
+    title: 'Encrypted on this phone',
+    subtitle: 'Only your passphrase opens it',
+  },
+  {
+    icon: 'folder-outline',
+    tone: 'green',
+    title: 'Kept where you choose',
+    subtitle: 'Somewhere other than this phone is best',
+  },
+];
 
 export function BackupScreen(): ReactNode {
   const styles = useStyles(themedStyles);
@@ -46,23 +68,7 @@ export function BackupScreen(): ReactNode {
       </Card>
 
       <Heading level="group" title="How it works" />
-      <ListCard>
-        <ListRow
-          leading={<IconBadge icon="file-check-outline" tone="cyan" />}
-          title="Everything in one file"
-          subtitle="Holdings, history, goals and settings"
-        />
-        <ListRow
-          leading={<IconBadge icon="key-outline" tone="violet" />}
-          title="Encrypted on this phone"
-          subtitle="Only your passphrase opens it"
-        />
-        <ListRow
-          leading={<IconBadge icon="folder-outline" tone="green" />}
-          title="Kept where you choose"
-          subtitle="Somewhere other than this phone is best"
-        />
-      </ListCard>
+      <FeatureCard features={FEATURES} />
     </ScrollScreen>
   );
 }

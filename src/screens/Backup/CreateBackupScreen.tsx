@@ -11,11 +11,11 @@ import {
   MIN_PASSPHRASE_LENGTH,
   newPassphraseSchema,
 } from '../../domain/backup/passphrase';
-import { useCreateBackup } from '../../hooks/useCreateBackup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useToast } from '../../hooks/useToast';
 import { TaskProgress } from './TaskProgress';
+import { useCreateBackup } from './useCreateBackup';
 import { usePassphraseInput } from './usePassphraseInput';
 
 export function CreateBackupScreen(): ReactNode {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { BadgeMessage } from '../../components/BadgeMessage/BadgeMessage';
 import { Button } from '../../components/Button/Button';
 import { FormLayout } from '../../components/Form/FormLayout';
-import type { BackupRestore } from '../../hooks/useRestoreBackup';
 import { useStyles } from '../../hooks/useStyles';
 import { RestoreFailureNotice } from './RestoreFailureNotice';
 import { themedStyles } from './styles';
+import type { BackupRestore } from './useRestoreBackup';
 
 export function FileStep({ restore }: { restore: BackupRestore }): ReactNode {
   const styles = useStyles(themedStyles);

@@ -6,13 +6,13 @@ import { TextField } from '../../components/Field/TextField';
 import { FormLayout } from '../../components/Form/FormLayout';
 import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
-import type { BackupRestore } from '../../hooks/useRestoreBackup';
 import { useStyles } from '../../hooks/useStyles';
 import type { BackupEnvelope } from '../../services/backupEnvelope';
 import { FAILURE_MESSAGES, RestoreFailureNotice } from './RestoreFailureNotice';
 import { themedStyles } from './styles';
 import { TaskProgress } from './TaskProgress';
 import { usePassphraseInput } from './usePassphraseInput';
+import type { BackupRestore } from './useRestoreBackup';
 
 interface PassphraseStepProps {
   restore: BackupRestore;

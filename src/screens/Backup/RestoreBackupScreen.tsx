@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Sheet } from '../../components/Sheet/Sheet';
-import { useHasGoal } from '../../hooks/useHasGoal';
+import { useHasGoal } from '../../hooks/useGoals';
 import { RestoreFlow } from './RestoreFlow';
 
 export function RestoreBackupScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice/Notice';
-import type { RestoreFailure } from '../../hooks/useRestoreBackup';
+import type { RestoreFailure } from './useRestoreBackup';
 
 export const FAILURE_MESSAGES: Record<RestoreFailure, string> = {
   notBackup:

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { FileStep } from './FileStep';
 import { PassphraseStep } from './PassphraseStep';
 import { ReviewStep } from './ReviewStep';
+import { useRestoreBackup } from './useRestoreBackup';
 
 interface RestoreFlowProps {
   /** Whether the restore replaces anything, which needs a confirmation. */

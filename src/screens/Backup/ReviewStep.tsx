@@ -9,7 +9,6 @@ import { Notice } from '../../components/Notice/Notice';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { getFormatter } from '../../domain/formatter';
 import { useDialogs } from '../../hooks/useDialogs';
-import type { BackupRestore } from '../../hooks/useRestoreBackup';
 import { useSettings } from '../../hooks/useSettings';
 import { useStyles } from '../../hooks/useStyles';
 import type { BackupContent } from '../../operations/backup/backupContent';
@@ -21,6 +20,7 @@ import {
 import { RestoreFailureNotice } from './RestoreFailureNotice';
 import { themedStyles } from './styles';
 import { TaskProgress } from './TaskProgress';
+import type { BackupRestore } from './useRestoreBackup';
 
 function ContentSummary({ content }: { content: BackupContent }): ReactNode {
   const styles = useStyles(themedStyles);

@@ -6,11 +6,11 @@ import { TextField } from '../../components/Field/TextField';
 import { FormSheet } from '../../components/Form/FormSheet';
 import { Notice } from '../../components/Notice/Notice';
 import { Pill } from '../../components/Pill/Pill';
-import { useDeleteAllData } from '../../hooks/useDeleteAllData';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { formatLastBackup } from '../../utils/formatLastBackup';
+import { useDeleteAllData } from './useDeleteAllData';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -26,7 +26,7 @@ export function AllowanceFields({
   }
   const { paidPence, grossPence, paymentSource } = previewAmounts(
     {
-      amount: values.paidInThisTaxYear,
+      amount: values.taxYearContribution,
       paymentSource: values.paymentSource ?? getDefaultPaymentSource(values),
     },
     values,
@@ -36,7 +36,7 @@ export function AllowanceFields({
     <>
       <FormTextField
         control={control}
-        name="paidInThisTaxYear"
+        name="taxYearContribution"
         label="Paid in since 6 April"
         placeholder="Optional"
         hint="Uses your allowance. It isn’t added to the value."

@@ -17,12 +17,12 @@ import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useHaptics } from '../../hooks/useHaptics';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
 import { useRunOperation } from '../../hooks/useOperation';
-import { useTickerCheck } from '../../hooks/useTickerCheck';
 import { addHolding, updateHolding } from '../../operations/holdingOperations';
 import { AllowanceFields } from './AllowanceFields';
 import { CATEGORY_COPY } from './categoryCopy';
 import { CategoryFields } from './CategoryFields';
-import { GoalFields } from './GoalFields';
+import { GoalInclusionFields } from './GoalInclusionFields';
+import { useTickerCheck } from './useTickerCheck';
 import { ValueFields } from './ValueFields';
 import { WrapperFields } from './WrapperFields';
 
@@ -115,7 +115,7 @@ export function HoldingForm({
       )}
       <WrapperFields values={values} />
       {holding === null && <AllowanceFields values={values} />}
-      <GoalFields values={values} goals={goals} />
+      <GoalInclusionFields values={values} goals={goals} />
     </LedgerFormSheet>
   );
 }

@@ -15,8 +15,8 @@ import {
 } from '../../domain/holdingForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import type { TickerCheck } from '../../hooks/useTickerCheck';
 import { styles } from './styles';
+import type { TickerCheck } from './useTickerCheck';
 
 const STATUS_HINTS = {
   idle: undefined,

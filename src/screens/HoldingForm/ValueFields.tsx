@@ -5,10 +5,10 @@ import { FormTextField } from '../../components/Field/FormTextField';
 import { SegmentedField } from '../../components/LedgerForm/SegmentedField';
 import { hasTicker, type HoldingFormValues } from '../../domain/holdingForm';
 import { CATEGORY_RULES } from '../../domain/holdingRules';
-import type { TickerCheck } from '../../hooks/useTickerCheck';
 import { CATEGORY_COPY } from './categoryCopy';
 import { TickerFields } from './TickerFields';
 import { useSetHoldingField } from './useSetHoldingField';
+import type { TickerCheck } from './useTickerCheck';
 
 const METHODS = ['balance', 'ticker'] as const;
 const METHOD_LABELS = { balance: 'Total value', ticker: 'Ticker and units' };

@@ -93,9 +93,9 @@ function PastMonthSummary({ onPress }: { onPress(): void }): ReactNode {
 export function ChangeBreakdownCard(): ReactNode {
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const requirePro = useProGate();
+  const runWithPro = useProGate();
   const openBreakdown = (): void =>
-    requirePro(() => navigation.navigate('ChangeBreakdown'));
+    runWithPro(() => navigation.navigate('ChangeBreakdown'));
 
   return isPro ? (
     <PastMonthSummary onPress={openBreakdown} />

@@ -2,15 +2,37 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
-import { ListCard } from '../../components/Card/ListCard';
+import {
+  FeatureCard,
+  type Feature,
+} from '../../components/FeatureList/FeatureList';
 import { StickyFooter } from '../../components/Form/StickyFooter';
-import { IconBadge } from '../../components/IconBadge/IconBadge';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { Notice } from '../../components/Notice/Notice';
 import { Text } from '../../components/Text/Text';
 import { useStyles } from '../../hooks/useStyles';
 import { LayoutExamples } from './LayoutExamples';
 import { themedStyles } from './styles';
+
+const FEATURES: Feature[] = [
+  {
+    icon: 'broom',
+    tone: 'amber',
+    title: 'No need to tidy up',
+    subtitle: 'Titles, totals, notes and gaps are fine',
+  },
+  {
+    icon: 'eye-check-outline',
+    tone: 'green',
+    title: 'You check it first',
+    subtitle: 'Nothing is saved until you say so',
+  },
+  {
+    icon: 'cellphone-lock',
+    tone: 'violet',
+    title: 'It stays on this phone',
+    subtitle: 'The file is never uploaded',
+  },
+];
 
 interface ImportIntroProps {
   refusalMessage: string | null;
@@ -50,23 +72,7 @@ export function ImportIntro({
           />
         )}
         <LayoutExamples />
-        <ListCard>
-          <ListRow
-            leading={<IconBadge icon="broom" tone="amber" />}
-            title="No need to tidy up"
-            subtitle="Titles, totals, notes and gaps are fine"
-          />
-          <ListRow
-            leading={<IconBadge icon="eye-check-outline" tone="green" />}
-            title="You check it first"
-            subtitle="Nothing is saved until you say so"
-          />
-          <ListRow
-            leading={<IconBadge icon="cellphone-lock" tone="violet" />}
-            title="It stays on this phone"
-            subtitle="The file is never uploaded"
-          />
-        </ListCard>
+        <FeatureCard features={FEATURES} />
       </ScrollView>
       <StickyFooter>
         <Button

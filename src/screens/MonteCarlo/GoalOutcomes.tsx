@@ -11,8 +11,7 @@ import {
   TARGET_SUCCESS_RATE,
 } from '../../domain/monteCarlo';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOperation } from '../../hooks/useOperation';
-import { useSimulation } from '../../hooks/useSimulation';
+import { useRunOperation } from '../../hooks/useOperation';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -23,6 +22,7 @@ import { ChanceHeadline } from './ChanceHeadline';
 import { ConfidenceCard } from './ConfidenceCard';
 import { OutcomeRange } from './OutcomeRange';
 import { RiskProfileChoice } from './RiskProfileChoice';
+import { useSimulation } from './useSimulation';
 
 interface GoalResultsProps {
   plan: GoalPlan;
@@ -33,7 +33,7 @@ function GoalConfidence({ plan, simulation }: GoalResultsProps): ReactNode {
   const { formatPounds } = useFormatter();
   const { showSaveErrorToast } = useToast();
   const showUndoToast = useUndoToast();
-  const { mutateAsync } = useOperation(setGoalAmounts);
+  const runOperation = useRunOperation();
   const monthlyPence = roundUpToPound(simulation.confidentMonthlyPence);
 
   if (simulation.successRate >= TARGET_SUCCESS_RATE) {
@@ -51,7 +51,10 @@ function GoalConfidence({ plan, simulation }: GoalResultsProps): ReactNode {
 
   async function applyMonthlyAmount(): Promise<void> {
     const { id: goalId, chosenMonthlyPence } = plan.goal;
-    await mutateAsync({ goalId, chosenMonthlyPence: monthlyPence });
+    await runOperation(setGoalAmounts, {
+      goalId,
+      chosenMonthlyPence: monthlyPence,
+    });
     showUndoToast('Plan updated', {
       undo: context => setGoalAmounts(context, { goalId, chosenMonthlyPence }),
     });
@@ -93,7 +96,7 @@ function GoalResults({ plan, simulation }: GoalResultsProps): ReactNode {
           bands={bands}
           axisValues={years}
           targetPence={plan.targetPence}
-          restingIndex={bands.length - 1}
+          defaultIndex={bands.length - 1}
           describeBand={band =>
             `In ${formatMonthAndYear(addMonths(today, band.monthCount))} you’d have`
           }

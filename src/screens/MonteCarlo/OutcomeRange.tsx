@@ -12,20 +12,20 @@ import { styles } from './styles';
 
 interface OutcomeRangeProps extends Omit<FanChartProps, 'onScrub'> {
   /** The band whose figures are shown while the chart is not being scrubbed. */
-  restingIndex: number;
+  defaultIndex: number;
   describeBand(band: PercentileBand): string;
 }
 
 /** The fan chart, with the three percentiles at one point in time. */
 export function OutcomeRange({
-  restingIndex,
+  defaultIndex,
   describeBand,
   ...chartProps
 }: OutcomeRangeProps): ReactNode {
   const theme = useTheme();
   const { formatCompact } = useFormatter();
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
-  const band = chartProps.bands[scrubIndex ?? restingIndex];
+  const band = chartProps.bands[scrubIndex ?? defaultIndex];
 
   return (
     <>

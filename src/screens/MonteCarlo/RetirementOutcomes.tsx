@@ -8,11 +8,11 @@ import {
   simulateRetirementPathsInSlices,
 } from '../../domain/monteCarlo';
 import { END_AGE, type RetirementInputs } from '../../domain/retirementYear';
-import { useSimulation } from '../../hooks/useSimulation';
 import { ChanceHeadline } from './ChanceHeadline';
 import { ConfidenceCard } from './ConfidenceCard';
 import { OutcomeRange } from './OutcomeRange';
 import { RiskProfileChoice } from './RiskProfileChoice';
+import { useSimulation } from './useSimulation';
 
 interface RetirementConfidenceProps {
   inputs: RetirementInputs;
@@ -109,7 +109,7 @@ export function RetirementOutcomes({
               bands={bands}
               axisValues={ages}
               stopIndex={stopIndex}
-              restingIndex={stopIndex > 0 ? stopIndex : bands.length - 1}
+              defaultIndex={stopIndex > 0 ? stopIndex : bands.length - 1}
               describeBand={band =>
                 `At ${currentAge + band.monthCount / 12} you’d have${ending}`
               }

@@ -6,8 +6,8 @@ import { Text } from '../../components/Text/Text';
 import { formatRate } from '../../domain/formatter';
 import { VOLATILITY_PCT_BY_RISK_PROFILE } from '../../domain/settings/retirementSettings';
 import { useApplySettings, useSettings } from '../../hooks/useSettings';
-import { PATH_COUNT } from '../../hooks/useSimulation';
 import { formatCount } from '../../utils/formatCount';
+import { PATH_COUNT } from './useSimulation';
 
 const SEGMENTS = [
   { value: 'cautious', label: 'Cautious' },

@@ -7,7 +7,7 @@ import {
   useBillingRequest,
 } from '../../hooks/useBillingRequest';
 import { useEntitlementStatus } from '../../hooks/useIsPro';
-import { useProPrice } from '../../hooks/useProPrice';
+import { useProPrice } from './useProPrice';
 
 type NoticeContent = ComponentProps<typeof Notice>;
 

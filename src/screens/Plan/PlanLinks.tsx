@@ -6,8 +6,8 @@ import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { ListRow } from '../../components/ListRow/ListRow';
 import type { Goal } from '../../domain/goal';
 import { useIsPro } from '../../hooks/useIsPro';
-import { useRetirementSummary } from '../../hooks/useRetirementSummary';
 import { useGoalActions } from './useGoalActions';
+import { useRetirementSummary } from './useRetirementSummary';
 
 export function PlanLinks({ goal }: { goal: Goal }): ReactNode {
   const navigation = useNavigation();

@@ -11,6 +11,7 @@ import {
   findMonthCountToTarget,
 } from '../../domain/goalProjection';
 import { MAX_TARGET_MONTH_COUNT } from '../../domain/limits';
+import { roundDownToPound } from '../../domain/money';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { formatMonthAndYear } from '../../utils/formatDate';
@@ -46,8 +47,7 @@ export function ProjectionOutcome({
   const inputs = { ...plan, monthlyPence };
   const gapPence = calculateGapPence(inputs);
   // Rounded down, so that it and the rounded-up gap add up to the target.
-  const projectedPence =
-    Math.floor(calculateFutureValuePence(inputs) / 100) * 100;
+  const projectedPence = roundDownToPound(calculateFutureValuePence(inputs));
 
   return (
     <View style={styles.outcome}>

@@ -19,23 +19,23 @@ interface HeadlineProps {
   onReset(): void;
 }
 
-function getWording({ outlook, stopAge }: HeadlineProps): {
-  lead: string;
+function getHeadlineText({ outlook, stopAge }: HeadlineProps): {
+  caption: string;
   figure: string;
 } {
   const isNow = stopAge === outlook.inputs.currentAge;
   const figure = isNow ? 'Now' : String(stopAge);
   if (stopAge !== outlook.defaultStopAge) {
     return {
-      lead: isNow ? 'If you stop working' : 'If you stop working at',
+      caption: isNow ? 'If you stop working' : 'If you stop working at',
       figure,
     };
   }
   if (outlook.earliestStopAge === null) {
-    return { lead: 'At this pace', figure: 'No age works yet' };
+    return { caption: 'At this pace', figure: 'No age works yet' };
   }
   return {
-    lead: isNow ? 'You could stop working' : 'You could stop working at',
+    caption: isNow ? 'You could stop working' : 'You could stop working at',
     figure,
   };
 }
@@ -45,7 +45,7 @@ export function Headline(props: HeadlineProps): ReactNode {
   const { inputs, sources, earliestStopAge } = outlook;
   const styles = useStyles(themedStyles);
   const { formatPounds } = useFormatter();
-  const { lead, figure } = getWording(props);
+  const { caption, figure } = getHeadlineText(props);
   const isDefaultAge = stopAge === outlook.defaultStopAge;
   const hasAge = !isDefaultAge || earliestStopAge !== null;
   const spending = [
@@ -59,7 +59,7 @@ export function Headline(props: HeadlineProps): ReactNode {
   return (
     <>
       <Text weight="medium" color="textSecondary">
-        {lead}
+        {caption}
       </Text>
       <View style={styles.figureLine}>
         <Text testID="stop-age" variant={hasAge ? 'display' : 'title'}>

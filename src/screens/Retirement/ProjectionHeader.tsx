@@ -13,14 +13,14 @@ import { getFallbackStopAge } from '../../domain/retirementInputs';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
 import { useStyles } from '../../hooks/useStyles';
+import { AssumptionSwitches } from './AssumptionSwitches';
+import { FundingOptions } from './FundingOptions';
 import { Overview, type OverviewProps } from './Overview';
-import { RealismSwitches } from './RealismSwitches';
-import { Remedies } from './Remedies';
 import { ShortfallNotice } from './ShortfallNotice';
 import { themedStyles } from './styles';
 
 /** Returns the unfunded age to suggest changes for, or null if there is none. */
-function getRemedyAge(
+function getUnfundedStopAge(
   outlook: RetirementOutlook,
   stopAge: number,
   isFunded: boolean,
@@ -42,7 +42,7 @@ export function ProjectionHeader(
   const navigation = useNavigation();
   const { formatPounds } = useFormatter();
   const isFunded = projection.rows.every(row => row.shortfallPence === 0);
-  const remedyAge = getRemedyAge(outlook, stopAge, isFunded);
+  const unfundedStopAge = getUnfundedStopAge(outlook, stopAge, isFunded);
 
   return (
     <View style={styles.header}>
@@ -62,8 +62,10 @@ export function ProjectionHeader(
           />
         }
       />
-      <RealismSwitches sources={sources} />
-      {remedyAge !== null && <Remedies inputs={inputs} stopAge={remedyAge} />}
+      <AssumptionSwitches sources={sources} />
+      {unfundedStopAge !== null && (
+        <FundingOptions inputs={inputs} stopAge={unfundedStopAge} />
+      )}
       <ListCard>
         <ListRow
           leading={<IconBadge icon="chart-bell-curve-cumulative" tone="cyan" />}

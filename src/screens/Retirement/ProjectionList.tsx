@@ -25,11 +25,11 @@ export function ProjectionList({
   const { inputs } = outlook;
   const styles = useStyles(themedStyles);
   const paddingBottom = useBottomPadding();
-  const [triedAge, setTriedAge] = useState<number | null>(null);
+  const [selectedAge, setSelectedAge] = useState<number | null>(null);
   const [expandedAge, setExpandedAge] = useState<number | null>(null);
   const stopAge = Math.max(
     inputs.currentAge,
-    triedAge ?? outlook.defaultStopAge,
+    selectedAge ?? outlook.defaultStopAge,
   );
 
   const projection = useMemo(
@@ -50,7 +50,7 @@ export function ProjectionList({
   );
 
   const changeStopAge = (age: number | null): void =>
-    setTriedAge(age === outlook.defaultStopAge ? null : age);
+    setSelectedAge(age === outlook.defaultStopAge ? null : age);
 
   return (
     <FlashList

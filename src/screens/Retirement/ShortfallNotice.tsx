@@ -15,7 +15,7 @@ interface ShortfallNoticeProps {
   rows: RetirementRow[];
 }
 
-function describeUnlocking({
+function describeAccessAge({
   lockedBalance,
   accessAge,
 }: LockedShortfall): string {
@@ -42,7 +42,7 @@ function LockedMoneyNotice({
     <Notice
       icon="lock-clock"
       title="More savings would bring it closer"
-      message={`Stop at ${earlierAge} and you’d have enough overall, but your savings would run out ${describeUnlocking(whileLocked)}.`}
+      message={`Stop at ${earlierAge} and you’d have enough overall, but your savings would run out ${describeAccessAge(whileLocked)}.`}
     />
   );
 }
@@ -59,7 +59,7 @@ export function ShortfallNotice(props: ShortfallNoticeProps): ReactNode {
       <Notice
         kind="warning"
         title={`Savings run out at ${whileLocked.firstAge}`}
-        message={`You’d be ${formatPounds(whileLocked.totalPence)} short ${describeUnlocking(whileLocked)}.${ending}`}
+        message={`You’d be ${formatPounds(whileLocked.totalPence)} short ${describeAccessAge(whileLocked)}.${ending}`}
       />
     );
   }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatMoneyInput } from '../../domain/formatter';
+import type { GoalAmounts } from '../../domain/goal';
 import type { GoalPlan } from '../../domain/goalPlan';
 import {
   createRateSchema,
@@ -17,7 +18,6 @@ import {
   DEFAULT_SETTINGS,
   type Settings,
 } from '../../domain/settings/settings';
-import type { GoalAmounts } from '../../hooks/useSaveRetirementAssumptions';
 
 export const assumptionsSchema = z.object({
   annualSpendPence: positiveMoneySchema,

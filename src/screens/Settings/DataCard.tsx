@@ -3,18 +3,14 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card/ListCard';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { useConfirmIdentity } from '../../hooks/useAuthentication';
-import { useCsvExport } from '../../hooks/useCsvExport';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { formatLastBackup } from '../../utils/formatLastBackup';
+import { useCsvExport } from './useCsvExport';
 
 function CsvExportRow(): ReactNode {
-  const confirmIdentity = useConfirmIdentity();
-  const { startExport, progress } = useCsvExport(() =>
-    confirmIdentity('Export your data'),
-  );
+  const { startExport, progress } = useCsvExport();
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '../../components/ListRow/ListRow';
-import { useRestorePurchase } from '../../hooks/useRestorePurchase';
+import { useRestorePurchase } from './useRestorePurchase';
 
 export function RestorePurchaseRow(): ReactNode {
   const { isRestoring, restorePurchase } = useRestorePurchase();

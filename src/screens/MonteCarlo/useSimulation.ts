@@ -4,13 +4,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { SimulationOptions } from '../domain/monteCarlo';
-import { VOLATILITY_PCT_BY_RISK_PROFILE } from '../domain/settings/retirementSettings';
+import type { SimulationOptions } from '../../domain/monteCarlo';
+import { VOLATILITY_PCT_BY_RISK_PROFILE } from '../../domain/settings/retirementSettings';
+import { useSettings } from '../../hooks/useSettings';
 import {
   runInSlices,
   type SlicedComputation,
-} from '../utils/slicedComputation';
-import { useSettings } from './useSettings';
+} from '../../utils/slicedComputation';
 
 export const PATH_COUNT = 5_000;
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { createBackup } from '../operations/backup/createBackup';
-import { useConfirmIdentity } from './useAuthentication';
-import { useDatabase } from './useDatabase';
-import { useServices } from './useServices';
-import { useApplySettings, useSettings } from './useSettings';
+import { useConfirmIdentity } from '../../hooks/useAuthentication';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useServices } from '../../hooks/useServices';
+import { useApplySettings, useSettings } from '../../hooks/useSettings';
+import { createBackup } from '../../operations/backup/createBackup';
 
 interface BackupCreation {
   /** Resolves to false if authentication or the share sheet is cancelled. */

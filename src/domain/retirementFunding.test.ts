@@ -2,7 +2,7 @@ import { createInputs } from '../../__tests__/support/retirementFixtures';
 import {
   findAffordableAnnualSpendPence,
   findRequiredMonthlySavingsPence,
-} from './retirementRemedies';
+} from './retirementFunding';
 
 const ZERO_GROWTH_INPUTS = createInputs({ growthRatePct: 0 });
 

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { TIMED_OUT, withTimeout } from '../utils/withTimeout';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
+import { TIMED_OUT, waitWithTimeout } from '../../utils/waitWithTimeout';
 
 const PRODUCT_TIMEOUT_MS = 8_000;
 
@@ -11,7 +11,7 @@ export function useProPrice(): UseQueryResult<string | null> {
   return useQuery({
     queryKey: ['proPrice'],
     queryFn: async () => {
-      const product = await withTimeout(
+      const product = await waitWithTimeout(
         billing.getProduct(),
         PRODUCT_TIMEOUT_MS,
       );

@@ -8,17 +8,20 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import {
   findAffordableAnnualSpendPence,
   findRequiredMonthlySavingsPence,
-} from '../../domain/retirementRemedies';
+} from '../../domain/retirementFunding';
 import type { RetirementInputs } from '../../domain/retirementYear';
 import { useFormatter } from '../../hooks/useFormatter';
 
-interface RemediesProps {
+interface FundingOptionsProps {
   inputs: RetirementInputs;
   /** An age that `inputs` do not fund. */
   stopAge: number;
 }
 
-function RemediesView({ inputs, stopAge }: RemediesProps): ReactNode {
+function FundingOptionsView({
+  inputs,
+  stopAge,
+}: FundingOptionsProps): ReactNode {
   const navigation = useNavigation();
   const { formatPounds } = useFormatter();
   const monthlyPence = findRequiredMonthlySavingsPence(inputs, stopAge);
@@ -70,4 +73,4 @@ function RemediesView({ inputs, stopAge }: RemediesProps): ReactNode {
   );
 }
 
-export const Remedies = memo(RemediesView);
+export const FundingOptions = memo(FundingOptionsView);

@@ -5,11 +5,11 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { PriceKey, PriceQuote } from '../domain/price';
-import { UnknownTicker } from '../services/priceSource';
-import { getQuoteQueryOptions } from './quoteQuery';
-import { useIsConnected } from './useIsConnected';
-import { useServices } from './useServices';
+import type { PriceKey, PriceQuote } from '../../domain/price';
+import { getQuoteQueryOptions } from '../../hooks/quoteQuery';
+import { useIsConnected } from '../../hooks/useIsConnected';
+import { useServices } from '../../hooks/useServices';
+import { UnknownTicker } from '../../services/priceSource';
 
 const DEBOUNCE_MS = 400;
 

@@ -1,7 +1,7 @@
 export const TIMED_OUT = Symbol('timedOut');
 
 /** Resolves to `TIMED_OUT` after `timeoutMs`. `promise` is not cancelled. */
-export function withTimeout<Value>(
+export function waitWithTimeout<Value>(
   promise: Promise<Value>,
   timeoutMs: number,
 ): Promise<Value | typeof TIMED_OUT> {

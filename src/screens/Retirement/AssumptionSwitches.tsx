@@ -19,7 +19,7 @@ function describeAlternative(stopAge: number | null, isOn: boolean): string {
 }
 
 /** Each switch shows the earliest stop age that flipping it would give. */
-function RealismSwitchesView({
+function AssumptionSwitchesView({
   sources,
 }: {
   sources: RetirementSources;
@@ -75,4 +75,4 @@ function RealismSwitchesView({
   );
 }
 
-export const RealismSwitches = memo(RealismSwitchesView);
+export const AssumptionSwitches = memo(AssumptionSwitchesView);

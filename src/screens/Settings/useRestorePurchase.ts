@@ -1,5 +1,8 @@
-import { type BillingOutcome, useBillingRequest } from './useBillingRequest';
-import { useToast } from './useToast';
+import {
+  type BillingOutcome,
+  useBillingRequest,
+} from '../../hooks/useBillingRequest';
+import { useToast } from '../../hooks/useToast';
 
 const STORE_ERROR_MESSAGE = 'We couldn’t reach the store. Please try again.';
 

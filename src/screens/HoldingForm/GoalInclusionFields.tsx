@@ -26,12 +26,15 @@ function getInclusionHint(values: HoldingFormValues): string {
     : 'Count it only if you’d sell it to reach your goal.';
 }
 
-interface GoalFieldsProps {
+interface GoalInclusionFieldsProps {
   values: HoldingFormValues;
   goals: readonly Goal[];
 }
 
-export function GoalFields({ values, goals }: GoalFieldsProps): ReactNode {
+export function GoalInclusionFields({
+  values,
+  goals,
+}: GoalInclusionFieldsProps): ReactNode {
   const { errors } = useFormState<HoldingFormValues>();
   const setField = useSetHoldingField();
   const { chooseOption } = useDialogs();

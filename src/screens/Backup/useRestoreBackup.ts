@@ -3,24 +3,24 @@ import { useContext, useRef, useState } from 'react';
 import {
   BackupError,
   type BackupErrorCode,
-} from '../domain/backup/backupError';
-import type { BackupContent } from '../operations/backup/backupContent';
+} from '../../domain/backup/backupError';
+import { useConfirmIdentity } from '../../hooks/useAuthentication';
+import { DatabaseContext } from '../../hooks/useDatabase';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useRestartSession } from '../../hooks/useRestartSession';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import type { BackupContent } from '../../operations/backup/backupContent';
 import {
   openBackup,
   recoverFromBackup,
   restoreBackup,
-} from '../operations/backup/restoreBackup';
+} from '../../operations/backup/restoreBackup';
 import {
   type BackupEnvelope,
   MAX_BACKUP_BYTE_COUNT,
   parseBackupEnvelope,
-} from '../services/backupEnvelope';
-import { useConfirmIdentity } from './useAuthentication';
-import { DatabaseContext } from './useDatabase';
-import { useHaptics } from './useHaptics';
-import { useRestartSession } from './useRestartSession';
-import { useServices } from './useServices';
-import { useToast } from './useToast';
+} from '../../services/backupEnvelope';
 
 export type RestoreFailure = BackupErrorCode | 'readFailed' | 'writeFailed';
 

@@ -1,4 +1,5 @@
 /** The changes, in whole pounds, that would fund a given stop age. */
+import { findLeastInteger } from '../utils/findLeastInteger';
 import { MAX_BALANCE_PENCE } from './limits';
 import { isStopAgeFunded } from './retirement';
 import type { RetirementInputs } from './retirementYear';
@@ -7,17 +8,10 @@ const MAX_POUNDS = MAX_BALANCE_PENCE / 100;
 
 /** `predicate` must be monotonic. Returns null when no amount satisfies it. */
 function findLeastPence(predicate: (pence: number) => boolean): number | null {
-  let lowerPounds = 0;
-  let upperPounds = MAX_POUNDS + 1;
-  while (lowerPounds < upperPounds) {
-    const pounds = Math.floor((lowerPounds + upperPounds) / 2);
-    if (predicate(pounds * 100)) {
-      upperPounds = pounds;
-    } else {
-      lowerPounds = pounds + 1;
-    }
-  }
-  return upperPounds > MAX_POUNDS ? null : upperPounds * 100;
+  const leastPounds = findLeastInteger(MAX_POUNDS, pounds =>
+    predicate(pounds * 100),
+  );
+  return leastPounds === null ? null : leastPounds * 100;
 }
 
 /** Returns null when no amount helps, as when `stopAge` is the current age. */

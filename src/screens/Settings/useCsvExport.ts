@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
 
-import { createCsvExport } from '../operations/createCsvExport';
-import { useDatabase } from './useDatabase';
-import { useProGate } from './useProGate';
-import { useServices } from './useServices';
-import { useToast } from './useToast';
+import { useConfirmIdentity } from '../../hooks/useAuthentication';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useProGate } from '../../hooks/useProGate';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { createCsvExport } from '../../operations/createCsvExport';
 
 interface CsvExport {
   /** Opens the paywall without Pro. Ignored while an export is running. */
@@ -13,10 +14,8 @@ interface CsvExport {
   progress: number | null;
 }
 
-/** `confirmIdentity` runs first, and stops the export by resolving to false. */
-export function useCsvExport(
-  confirmIdentity: () => Promise<boolean>,
-): CsvExport {
+export function useCsvExport(): CsvExport {
+  const confirmIdentity = useConfirmIdentity();
   const database = useDatabase();
   const { clock, files } = useServices();
   const runWithPro = useProGate();
@@ -30,7 +29,7 @@ export function useCsvExport(
     }
     isRunningRef.current = true;
     try {
-      if (await confirmIdentity()) {
+      if (await confirmIdentity('Export your data')) {
         setProgress(0);
         const csvFiles = await createCsvExport(
           { database, clock },

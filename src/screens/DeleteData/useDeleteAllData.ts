@@ -1,11 +1,11 @@
-import { DEFAULT_SETTINGS } from '../domain/settings/settings';
-import { deleteAllData } from '../operations/deleteAllData';
-import { useAppDispatch } from '../store/hooks';
-import { setLockEnabled } from '../store/slices/lockSlice';
-import { useConfirmIdentity } from './useAuthentication';
-import { useDatabase } from './useDatabase';
-import { useRestartSession } from './useRestartSession';
-import { useServices } from './useServices';
+import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import { useConfirmIdentity } from '../../hooks/useAuthentication';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useRestartSession } from '../../hooks/useRestartSession';
+import { useServices } from '../../hooks/useServices';
+import { deleteAllData } from '../../operations/deleteAllData';
+import { useAppDispatch } from '../../store/hooks';
+import { setLockEnabled } from '../../store/slices/lockSlice';
 
 /** Returns a function that authenticates, deletes and returns to onboarding. */
 export function useDeleteAllData(): () => Promise<void> {

@@ -1,4 +1,4 @@
-import { useRetirementPlan } from './useRetirementPlan';
+import { useRetirementPlan } from '../../hooks/useRetirementPlan';
 
 /** One line for a row that opens the Retirement screen. */
 export function useRetirementSummary(): string {
