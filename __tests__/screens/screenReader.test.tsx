@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 function expectAnnouncement(message: unknown) {
   expect(
