@@ -29,5 +29,5 @@ export const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexShrink: 1 },
-  valueColumn: { alignItems: 'flex-end' },
+  valueColumn: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { getToneColors, type Tone } from '../../styles/tones';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { styles } from './styles';
+import { themedStyles } from './styles';
 
 type NoticeKind = 'info' | 'success' | 'warning' | 'error';
 
@@ -33,6 +34,7 @@ export function Notice({
   message,
   children,
 }: NoticeProps): ReactNode {
+  const styles = useStyles(themedStyles);
   const { tone, icon: defaultIcon } = APPEARANCES[kind];
   const { background } = getToneColors(tone, useTheme());
 
@@ -41,7 +43,8 @@ export function Notice({
   );
 
   return (
-    <View style={[styles.notice, { backgroundColor: background }]}>
+    <View style={styles.notice}>
+      <View style={[styles.tint, { backgroundColor: background }]} />
       <Icon name={icon ?? defaultIcon} tone={tone} size={20} />
       <View style={styles.body}>
         {title !== undefined && <Text weight="semiBold">{title}</Text>}

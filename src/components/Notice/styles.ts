@@ -1,15 +1,18 @@
-import { StyleSheet } from 'react-native';
-
+import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/tokens';
 
-export const styles = StyleSheet.create({
+export const themedStyles = createThemedStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 10,
     padding: spacing.md,
     borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
+  // Over the surface colour, so that it looks the same on a screen and in a card.
+  tint: { position: 'absolute', inset: 0 },
   body: { flex: 1 },
   message: { paddingVertical: 1 },
   actions: {
@@ -18,4 +21,4 @@ export const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: -6,
   },
-});
+}));
