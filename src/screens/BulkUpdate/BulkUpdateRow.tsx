@@ -55,7 +55,7 @@ interface BulkUpdateRowProps extends RowSummaryProps {
   nextHoldingId: string | undefined;
 }
 
-export const BulkUpdateRow = memo(function BulkUpdateRow({
+function BulkUpdateRowView({
   control,
   valueInputs,
   holding,
@@ -95,6 +95,7 @@ export const BulkUpdateRow = memo(function BulkUpdateRow({
             isLabelHidden
             placeholder={valueLabel}
             autoFocus={isFirst}
+            selectTextOnFocus={false}
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
@@ -131,4 +132,6 @@ export const BulkUpdateRow = memo(function BulkUpdateRow({
       </View>
     </View>
   );
-});
+}
+
+export const BulkUpdateRow = memo(BulkUpdateRowView);

@@ -59,6 +59,7 @@ export function ContributionFields({
         aria-label={`${holding.name}, ${label}`}
         hint={hint}
         autoFocus
+        selectTextOnFocus={false}
         value={amountField.value}
         error={fieldState.error?.message}
         onChangeText={amountField.onChange}
