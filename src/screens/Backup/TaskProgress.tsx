@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '../../components/Bar/ProgressBar';
 import { Text } from '../../components/Text/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { themedStyles } from './styles';
 
@@ -17,6 +18,8 @@ export function TaskProgress({
   fraction,
 }: TaskProgressProps): ReactNode {
   const styles = useStyles(themedStyles);
+  useAnnouncement(fraction === null ? null : label);
+
   if (fraction === null) {
     return null;
   }

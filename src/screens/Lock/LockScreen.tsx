@@ -1,8 +1,9 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
 import { FullScreenMessage } from '../../components/FullScreenMessage/FullScreenMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   AUTHENTICATION_MESSAGES,
   type AuthenticationOutcome,
@@ -37,6 +38,7 @@ export function LockScreen(): ReactNode {
     outcome === 'failed' || outcome === 'lockedOut'
       ? AUTHENTICATION_MESSAGES[outcome]
       : null;
+  useAnnouncement(errorMessage);
   useHideSplashScreen();
   // The default action would navigate beneath the lock.
   useHardwareBack(BackHandler.exitApp);
@@ -50,12 +52,6 @@ export function LockScreen(): ReactNode {
     Keyboard.dismiss();
     requestUnlock();
   }, [requestUnlock]);
-
-  useEffect(() => {
-    if (errorMessage !== null) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
 
   if (outcome === 'noPasscode') {
     return <LockDisabledMessage />;
