@@ -130,13 +130,20 @@ export function calculateNetWithdrawalPence(
 function solveTaxablePence(
   netPence: number,
   taxFreeRatio: number,
-  { widthPence, netRatio, nextBand }: MarginalBand,
+  firstBand: MarginalBand,
 ): number {
-  const yieldRatio = netRatio + taxFreeRatio;
-  const excessPence = netPence - widthPence * yieldRatio;
-  return excessPence <= 0 || nextBand === null
-    ? netPence / yieldRatio
-    : widthPence + solveTaxablePence(excessPence, taxFreeRatio, nextBand);
+  let taxablePence = 0;
+  let remainingPence = netPence;
+  for (let band = firstBand; ; band = band.nextBand) {
+    const yieldRatio = band.netRatio + taxFreeRatio;
+    const neededPence = remainingPence / yieldRatio;
+    const { widthPence } = band;
+    if (neededPence <= widthPence || band.nextBand === null) {
+      return taxablePence + neededPence;
+    }
+    taxablePence += widthPence;
+    remainingPence -= widthPence * yieldRatio;
+  }
 }
 
 /** The exact inverse of `calculateNetWithdrawalPence`. */

@@ -23,6 +23,9 @@ import {
 
 export const TARGET_SUCCESS_RATE = 0.9;
 
+/** Counting the failed paths takes half as long as simulating a year. */
+const SUCCESS_CHECK_INTERVAL_YEAR_COUNT = 5;
+
 export interface SimulationOptions {
   volatilityPct: number;
   pathCount: number;
@@ -77,53 +80,52 @@ function calculateBand(
   };
 }
 
-interface RetirementPaths {
-  /** Returns each path's total balance at the end of `year`. */
-  advance: (year: ScheduledYear) => number[];
-  calculateSuccessRate: () => number;
+interface RetirementMarket {
+  schedule: ScheduledYear[];
+  /** Returns every path's return in `year`. */
+  sampleReturns(year: ScheduledYear): PeriodReturn[];
 }
 
-function createRetirementPaths(
-  inputs: RetirementSimulationInputs,
-): RetirementPaths {
-  const { currentAge, pathCount, stopAge } = inputs;
+function createRetirementMarket(
+  inputs: RetirementInputs & SimulationOptions,
+): RetirementMarket {
   const growthRatePct = calculateRealGrowthRatePct(inputs);
   const sampleReturns = createReturnSampler({ ...inputs, growthRatePct }, 12);
-  const portfolios = Array.from({ length: pathCount }, () =>
+  return {
+    schedule: createSchedule(inputs),
+    sampleReturns: year => sampleReturns(year.age - inputs.currentAge),
+  };
+}
+
+function createPortfolios(inputs: RetirementSimulationInputs): Portfolio[] {
+  return Array.from({ length: inputs.pathCount }, () =>
     createPortfolio(inputs),
   );
+}
 
-  return {
-    advance: year =>
-      sampleReturns(year.age - currentAge).map((yearlyReturn, index) =>
-        advanceYear(
-          portfolios[index] as Portfolio,
-          year,
-          stopAge,
-          yearlyReturn,
-        ),
-      ),
-    calculateSuccessRate: () =>
-      portfolios.filter(({ shortfallPence }) => shortfallPence === 0).length /
-      pathCount,
-  };
+function calculateSuccessRate(portfolios: readonly Portfolio[]): number {
+  const successes = portfolios.filter(path => path.shortfallPence === 0);
+  return successes.length / portfolios.length;
 }
 
 /** A path succeeds when every retired year is funded. */
 export function* simulateRetirementPathsInSlices(
   inputs: RetirementSimulationInputs,
 ): SlicedComputation<Simulation> {
-  const paths = createRetirementPaths(inputs);
+  const { schedule, sampleReturns } = createRetirementMarket(inputs);
+  const portfolios = createPortfolios(inputs);
   const { savingsPence, lockedSavingsPence, pensionPence } =
     createPortfolio(inputs);
   const bands = [
     calculateBand(0, [savingsPence + lockedSavingsPence + pensionPence]),
   ];
-  for (const year of createSchedule(inputs)) {
+  for (const year of schedule) {
     yield;
-    bands.push(calculateBand(bands.length * 12, paths.advance(year)));
+    const returns = sampleReturns(year);
+    const totalsPence = advanceYear(portfolios, year, inputs.stopAge, returns);
+    bands.push(calculateBand(bands.length * 12, totalsPence));
   }
-  return { successRate: paths.calculateSuccessRate(), bands };
+  return { successRate: calculateSuccessRate(portfolios), bands };
 }
 
 export function simulateRetirementPaths(
@@ -132,19 +134,22 @@ export function simulateRetirementPaths(
   return runToCompletion(simulateRetirementPathsInSlices(inputs));
 }
 
+/** A failed path never recovers, so the run ends once too many have failed. */
 function* meetsTargetSuccessRate(
   inputs: RetirementSimulationInputs,
+  { schedule, sampleReturns }: RetirementMarket,
 ): SlicedComputation<boolean> {
-  const paths = createRetirementPaths(inputs);
-  for (const year of createSchedule(inputs)) {
+  const portfolios = createPortfolios(inputs);
+  const isOnTarget = (): boolean =>
+    calculateSuccessRate(portfolios) >= TARGET_SUCCESS_RATE;
+  for (const year of schedule) {
     yield;
-    paths.advance(year);
-    const isRetired = year.age >= inputs.stopAge;
-    if (isRetired && paths.calculateSuccessRate() < TARGET_SUCCESS_RATE) {
+    advanceYear(portfolios, year, inputs.stopAge, sampleReturns(year));
+    if (year.age % SUCCESS_CHECK_INTERVAL_YEAR_COUNT === 0 && !isOnTarget()) {
       return false;
     }
   }
-  return true;
+  return isOnTarget();
 }
 
 /**
@@ -154,11 +159,12 @@ function* meetsTargetSuccessRate(
 export function* findConfidentStopAgeInSlices(
   inputs: RetirementInputs & SimulationOptions,
 ): SlicedComputation<number | null> {
+  const market = createRetirementMarket(inputs);
   let lowerBound = inputs.currentAge;
   let upperBound = END_AGE;
   while (lowerBound < upperBound) {
     const stopAge = Math.floor((lowerBound + upperBound) / 2);
-    if (yield* meetsTargetSuccessRate({ ...inputs, stopAge })) {
+    if (yield* meetsTargetSuccessRate({ ...inputs, stopAge }, market)) {
       upperBound = stopAge;
     } else {
       lowerBound = stopAge + 1;

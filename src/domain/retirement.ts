@@ -124,7 +124,7 @@ export function projectRetirement(
 
   for (const year of createSchedule(inputs)) {
     const opening = { ...portfolio };
-    advanceYear(portfolio, year, stopAge, yearlyReturn);
+    advanceYear([portfolio], year, stopAge, [yearlyReturn]);
     balances.push(toAgeBalances(year.age, opening));
     if (year.age >= stopAge) {
       rows.push(
@@ -143,7 +143,7 @@ function isEveryYearFunded(
   yearlyReturn: PeriodReturn,
 ): boolean {
   return years.every(year => {
-    advanceYear(portfolio, year, stopAge, yearlyReturn);
+    advanceYear([portfolio], year, stopAge, [yearlyReturn]);
     return portfolio.shortfallPence === 0;
   });
 }
@@ -176,7 +176,7 @@ export function findEarliestStopAge(inputs: RetirementInputs): number | null {
     ) {
       return year.age;
     }
-    advanceYear(portfolio, year, END_AGE, yearlyReturn);
+    advanceYear([portfolio], year, END_AGE, [yearlyReturn]);
   }
   return null;
 }

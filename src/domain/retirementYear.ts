@@ -149,12 +149,20 @@ function addShortfall(portfolio: Portfolio, shortfallPence: number): void {
 }
 
 /** Withdraws enough to leave `netPence` after tax. Returns the balance left. */
-function withdrawTaxedPension(
+function withdrawPension(
   portfolio: Portfolio,
   netPence: number,
-  tax: WithdrawalTax,
+  { isPensionAccessible, withdrawalTax: tax }: ScheduledYear,
 ): number {
   const { pensionPence, taxFreeCapLeftPence: capPence } = portfolio;
+  if (!isPensionAccessible || pensionPence === 0) {
+    addShortfall(portfolio, netPence);
+    return pensionPence;
+  }
+  if (tax === null) {
+    addShortfall(portfolio, netPence - pensionPence);
+    return Math.max(0, pensionPence - netPence);
+  }
   const grossPence = calculateGrossWithdrawalPence(netPence, capPence, tax);
   if (grossPence > pensionPence) {
     const paidPence = calculateNetWithdrawalPence(pensionPence, capPence, tax);
@@ -166,58 +174,91 @@ function withdrawTaxedPension(
   return pensionPence - grossPence;
 }
 
+function advanceWorkingYear(
+  portfolios: readonly Portfolio[],
+  { monthlySavingsPence, monthlyPensionPence }: ScheduledYear,
+  returns: readonly PeriodReturn[],
+): number[] {
+  return portfolios.map((portfolio, index) => {
+    const { growthFactor, annuityFactor } = returns[index] as PeriodReturn;
+    const savingsPence =
+      portfolio.savingsPence * growthFactor +
+      monthlySavingsPence * annuityFactor;
+    const pensionPence =
+      portfolio.pensionPence * growthFactor +
+      monthlyPensionPence * annuityFactor;
+    portfolio.savingsPence = savingsPence;
+    portfolio.pensionPence = pensionPence;
+    return savingsPence + pensionPence;
+  });
+}
+
+/** The common cases call no function, as calls dominate a simulation's time. */
+function advanceRetiredYear(
+  portfolios: readonly Portfolio[],
+  year: ScheduledYear,
+  returns: readonly PeriodReturn[],
+): number[] {
+  const { uncoveredSpendPence: spendPence } = year;
+  const isPensionUntaxed =
+    year.isPensionAccessible && year.withdrawalTax === null;
+  const pathCount = portfolios.length;
+  const totalsPence = new Array<number>(pathCount);
+
+  for (let index = 0; index < pathCount; index++) {
+    const portfolio = portfolios[index] as Portfolio;
+    const { growthFactor } = returns[index] as PeriodReturn;
+    let { savingsPence, pensionPence } = portfolio;
+    if (savingsPence >= spendPence) {
+      savingsPence = (savingsPence - spendPence) * growthFactor;
+      pensionPence *= growthFactor;
+      portfolio.savingsPence = savingsPence;
+      totalsPence[index] = savingsPence + pensionPence;
+    } else {
+      const netPence = spendPence - savingsPence;
+      pensionPence =
+        isPensionUntaxed && pensionPence >= netPence
+          ? pensionPence - netPence
+          : withdrawPension(portfolio, netPence, year);
+      pensionPence *= growthFactor;
+      portfolio.savingsPence = 0;
+      totalsPence[index] = pensionPence;
+    }
+    portfolio.pensionPence = pensionPence;
+  }
+  return totalsPence;
+}
+
+function unlockSavings(portfolio: Portfolio): void {
+  portfolio.savingsPence += portfolio.lockedSavingsPence;
+  portfolio.lockedSavingsPence = 0;
+}
+
 /**
- * Advances `portfolio` through `year` and returns its closing total. The common
- * cases call no function, because calls dominate a simulation's run time.
+ * Advances each of `portfolios` through `year` at the return with the same
+ * index, and returns their closing totals. They must share their inputs.
  */
 export function advanceYear(
-  portfolio: Portfolio,
+  portfolios: readonly Portfolio[],
   year: ScheduledYear,
   stopAge: number,
-  yearlyReturn: PeriodReturn,
-): number {
-  const { growthFactor } = yearlyReturn;
-  let { savingsPence, lockedSavingsPence, pensionPence } = portfolio;
-
-  if (lockedSavingsPence > 0) {
-    if (year.isLifetimeIsaAccessible) {
-      savingsPence += lockedSavingsPence;
-      lockedSavingsPence = 0;
-    }
-    lockedSavingsPence *= growthFactor;
-    portfolio.lockedSavingsPence = lockedSavingsPence;
+  returns: readonly PeriodReturn[],
+): number[] {
+  const hasLockedSavings = Boolean(portfolios[0]?.lockedSavingsPence);
+  if (hasLockedSavings && year.isLifetimeIsaAccessible) {
+    portfolios.forEach(unlockSavings);
   }
-
-  if (year.age < stopAge) {
-    const { annuityFactor } = yearlyReturn;
-    savingsPence =
-      savingsPence * growthFactor + year.monthlySavingsPence * annuityFactor;
-    pensionPence =
-      pensionPence * growthFactor + year.monthlyPensionPence * annuityFactor;
-  } else if (savingsPence >= year.uncoveredSpendPence) {
-    savingsPence = (savingsPence - year.uncoveredSpendPence) * growthFactor;
-    pensionPence *= growthFactor;
-  } else {
-    const netPence = year.uncoveredSpendPence - savingsPence;
-    savingsPence = 0;
-    if (!year.isPensionAccessible || pensionPence === 0) {
-      addShortfall(portfolio, netPence);
-    } else if (year.withdrawalTax !== null) {
-      pensionPence = withdrawTaxedPension(
-        portfolio,
-        netPence,
-        year.withdrawalTax,
-      );
-    } else if (pensionPence >= netPence) {
-      pensionPence -= netPence;
-    } else {
-      addShortfall(portfolio, netPence - pensionPence);
-      pensionPence = 0;
-    }
-    pensionPence *= growthFactor;
+  const totalsPence =
+    year.age < stopAge
+      ? advanceWorkingYear(portfolios, year, returns)
+      : advanceRetiredYear(portfolios, year, returns);
+  if (!hasLockedSavings || year.isLifetimeIsaAccessible) {
+    return totalsPence;
   }
-
-  portfolio.savingsPence = savingsPence;
-  portfolio.pensionPence = pensionPence;
-  return savingsPence + lockedSavingsPence + pensionPence;
+  return totalsPence.map((totalPence, index) => {
+    const portfolio = portfolios[index] as Portfolio;
+    const { growthFactor } = returns[index] as PeriodReturn;
+    portfolio.lockedSavingsPence *= growthFactor;
+    return totalPence + portfolio.lockedSavingsPence;
+  });
 }
