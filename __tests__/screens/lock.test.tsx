@@ -53,7 +53,9 @@ describe('cold start', () => {
     await renderLockedApp();
 
     expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Holdings', INCLUDE_HIDDEN)).toBeNull();
+    expect(
+      screen.queryByLabelText(/^Holdings, tab/, INCLUDE_HIDDEN),
+    ).toBeNull();
   });
 
   test('Unlock prompts again after a cancelled prompt', async () => {

@@ -25,7 +25,8 @@ export function toggleSwitch(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
+  // iOS has no tab role, so the label reads "Home, tab, 1 of 5".
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}, tab,`)));
 }
 
 export async function fillFields(textByLabel: Record<string, string>) {

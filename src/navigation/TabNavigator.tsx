@@ -47,9 +47,8 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: () => triggerHaptic('selection') }}
-      screenOptions={({ route }) => ({
+      screenOptions={{
         headerShown: false,
-        tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.textPrimary,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
@@ -59,7 +58,7 @@ export function TabNavigator(): ReactNode {
           styles.tabBar,
           { height: TAB_BAR_HEIGHT + insets.bottom },
         ],
-      })}>
+      }}>
       <Tab.Screen
         name="Home"
         component={HomeScreen}
