@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FormTextField } from '../../components/Field/FormTextField';
 import { Icon } from '../../components/Icon/Icon';
@@ -8,13 +8,14 @@ import { FieldRow } from '../../components/LedgerForm/FieldRow';
 import { PriceField } from '../../components/LedgerForm/PriceField';
 import { QuantityField } from '../../components/LedgerForm/QuantityField';
 import { Pill } from '../../components/Pill/Pill';
+import { Spinner } from '../../components/Spinner/Spinner';
 import type { Category } from '../../domain/holding';
 import {
   type HoldingFormValues,
   previewMarketValuePence,
 } from '../../domain/holdingForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useTheme } from '../../hooks/useTheme';
 import { styles } from './styles';
 import type { TickerCheck } from './useTickerCheck';
 
@@ -38,10 +39,9 @@ function getUnitCopy(category: Category): {
 }
 
 function TickerStatusIcon({ status }: Pick<TickerCheck, 'status'>): ReactNode {
-  const { colors } = useTheme();
   switch (status) {
     case 'checking':
-      return <ActivityIndicator aria-hidden color={colors.textSecondary} />;
+      return <Spinner />;
     case 'verified':
       return <Icon name="check-circle" color="accent" />;
     case 'unknown':
@@ -69,6 +69,13 @@ export function TickerFields({
     isPriceRequested ||
     values.price !== '' ||
     tickerCheck.status === 'unavailable';
+  const tickerHint =
+    tickerCheck.status === 'verified'
+      ? `${formatPrice(tickerCheck.quote.priceGbp)} a ${noun}`
+      : STATUS_HINTS[tickerCheck.status];
+  useAnnouncement(
+    tickerCheck.status === 'checking' ? null : (tickerHint ?? null),
+  );
 
   return (
     <>
@@ -78,14 +85,10 @@ export function TickerFields({
           name="ticker"
           label="Ticker"
           placeholder={`e.g. ${exampleTicker}`}
-          hint={
-            tickerCheck.status === 'verified'
-              ? `${formatPrice(tickerCheck.quote.priceGbp)} a ${noun}`
-              : STATUS_HINTS[tickerCheck.status]
-          }
+          hint={tickerHint}
           trailing={<TickerStatusIcon status={tickerCheck.status} />}
           autoCapitalize="characters"
-          autoComplete="off"
+
           autoCorrect={false}
           onNext={() => setFocus('quantity')}
         />

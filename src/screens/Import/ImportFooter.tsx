@@ -15,6 +15,7 @@ import { useRunOperation } from '../../hooks/useOperation';
 import { useStyles } from '../../hooks/useStyles';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { importBalances } from '../../operations/importBalances';
+import { announceMessage } from '../../utils/announceMessage';
 import { formatCount } from '../../utils/formatCount';
 import { themedStyles } from './styles';
 
@@ -61,6 +62,7 @@ export function ImportFooter({
     }
     setFailureMessage(null);
     setProgress(0);
+    announceMessage(`Importing ${countText}`);
     try {
       const input = { assignments: plans, goalId, onProgress: setProgress };
       const result = await runOperation(importBalances, input);
@@ -79,9 +81,7 @@ export function ImportFooter({
     return (
       <StickyFooter>
         <View style={styles.progress}>
-          <Text weight="medium" aria-live="polite">
-            Importing {countText}…
-          </Text>
+          <Text weight="medium">Importing {countText}…</Text>
           <ProgressBar
             fraction={progress}
             accessibilityLabel="Import progress"

@@ -19,6 +19,7 @@ import {
 } from '../../domain/import/importPlan';
 import type { LoadedImport } from '../../hooks/useImportFile';
 import { useStyles } from '../../hooks/useStyles';
+import { announceMessage } from '../../utils/announceMessage';
 import { FileSummary } from './FileSummary';
 import { ImportFooter } from './ImportFooter';
 import { LeftOutCellRow } from './LeftOutCellRow';
@@ -65,6 +66,7 @@ export function ImportReview({
     const index = items.findIndex(item => isUnanswered(item, goal));
     if (index >= 0) {
       setIsAnswerRequired(true);
+      announceMessage('Choose Yes or No for each goal question first.');
       scrollToItem(index);
     }
     return index < 0;

@@ -93,7 +93,7 @@ export function SeriesRow({
             }
           />
           {isAnswerRequired && target.countsTowardGoal === null && (
-            <Text role="alert" variant="caption" color="negative">
+            <Text variant="caption" color="negative">
               Choose Yes or No. It’s in your net worth either way.
             </Text>
           )}
