@@ -15,7 +15,7 @@ export function ChartLegend({ items }: { items: LegendItem[] }): ReactNode {
       {items.map(({ label, color }) => (
         <View key={label} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.label}>
             {label}
           </Text>
         </View>

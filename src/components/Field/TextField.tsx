@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { MASK } from '../../domain/formatter';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { maxFontScales } from '../../styles/typography';
@@ -44,6 +45,7 @@ export function TextField({
   const styles = useStyles(themedStyles);
   const { colors, colorScheme } = useTheme();
   const { isMasked } = useFormatter();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const { selection, selectAll } = useSelectAll(value);
   const isValueHidden = isSensitive && isMasked && !isFocused && value !== '';
@@ -58,6 +60,7 @@ export function TextField({
       <View
         style={[
           styles.box,
+          isLargeText && styles.wrappingBox,
           isFocused && styles.focusedBox,
           error !== undefined && styles.invalidBox,
         ]}>
@@ -85,7 +88,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, isLarge && styles.largeInput]}
+          style={[
+            styles.input,
+            isLarge && styles.largeInput,
+            isLargeText && styles.wideInput,
+          ]}
         />
         {trailing}
       </View>

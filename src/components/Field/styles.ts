@@ -15,6 +15,8 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  // With `wideInput`, a trailing button that needs more room wraps below.
+  wrappingBox: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   focusedBox: { borderColor: colors.textPrimary },
   invalidBox: { borderColor: colors.negative },
   input: {
@@ -27,6 +29,7 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     fontSize: 16,
     color: colors.textPrimary,
   },
+  wideInput: { minWidth: '60%' },
   largeInput: { fontFamily: fonts.bold, fontSize: 24 },
   selectedValue: { flex: 1, paddingVertical: spacing.md, fontSize: 16 },
 }));
