@@ -4,26 +4,15 @@ import { BackHandler, Keyboard, Platform } from 'react-native';
 import type { FakeServices } from '../../dev/fakeServices';
 import {
   enableLock,
-  openSettings,
+  LOCK_TITLE,
   openSettingsRow,
+  renderUnlockedApp,
 } from '../support/privacyFlows';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 
-const LOCK_TITLE = 'Farthing is locked';
 const TWO_MINUTES_MS = 120_000;
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
-/** Launches with the lock on and unlocks. Later prompts are cancelled. */
-async function renderUnlockedApp() {
-  const app = await renderApp({
-    scenario: 'firstDay',
-    beforeLaunch: enableLock,
-  });
-  await screen.findByText('Net worth');
-  app.authentication.result = 'cancelled';
-  return app;
-}
 
 function renderLockedApp(
   configure: (services: FakeServices) => void = () => undefined,
@@ -40,7 +29,7 @@ function renderLockedApp(
   });
 }
 
-async function unlock({ authentication }: FakeServices) {
+async function unlockApp({ authentication }: FakeServices) {
   authentication.result = 'success';
   await pressButton('Unlock');
   await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
@@ -61,7 +50,7 @@ describe('cold start', () => {
   test('Unlock prompts again after a cancelled prompt', async () => {
     const app = await renderLockedApp();
 
-    await unlock(app);
+    await unlockApp(app);
 
     expect(await screen.findByText('Net worth')).toBeOnTheScreen();
   });
@@ -117,7 +106,7 @@ describe('cold start', () => {
     });
     expect(screen.queryByText('Try again', INCLUDE_HIDDEN)).toBeNull();
 
-    await unlock(app);
+    await unlockApp(app);
 
     expect(screen.getByText('Try again')).toBeOnTheScreen();
   });
@@ -202,7 +191,7 @@ describe('while locked', () => {
 
     await app.runInBackground(TWO_MINUTES_MS);
     expect(screen.queryByLabelText('Growth a year')).toBeNull();
-    await unlock(app);
+    await unlockApp(app);
 
     expect(screen.getByLabelText('Growth a year')).toHaveDisplayValue('4.2');
   });
@@ -214,7 +203,7 @@ describe('while locked', () => {
 
     await app.runInBackground(TWO_MINUTES_MS);
     expect(screen.queryByText('Dark', INCLUDE_HIDDEN)).toBeNull();
-    await unlock(app);
+    await unlockApp(app);
 
     expect(screen.getByText('Dark')).toBeOnTheScreen();
   });
@@ -248,68 +237,8 @@ describe('while locked', () => {
 
     await act(async () => app.deepLinks.openUrl('farthing://paywall'));
     expect(screen.queryByText(/^Unlock for/, INCLUDE_HIDDEN)).toBeNull();
-    await unlock(app);
+    await unlockApp(app);
 
     expect(await screen.findByText(/^Unlock for/)).toBeOnTheScreen();
-  });
-});
-
-describe('the lock switch', () => {
-  const findLockSwitch = () => screen.findByRole('switch', { name: /^Lock/ });
-
-  test('turning it on locks the next launch', async () => {
-    const app = await renderApp({ scenario: 'firstDay' });
-    await openSettings();
-
-    fireEvent.press(await findLockSwitch());
-    await screen.findByRole('switch', { name: /^Lock/, checked: true });
-    app.authentication.result = 'cancelled';
-    await app.restartApp();
-
-    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
-  });
-
-  test('it stays on when authentication fails', async () => {
-    const app = await renderUnlockedApp();
-    app.authentication.result = 'failed';
-    await openSettings();
-
-    fireEvent.press(await findLockSwitch());
-
-    await screen.findByText(/couldn’t confirm it’s you/);
-    expect(await findLockSwitch()).toBeChecked();
-  });
-
-  test('turning it off clears the flag', async () => {
-    const app = await renderUnlockedApp();
-    app.authentication.result = 'success';
-    await openSettings();
-
-    fireEvent.press(await findLockSwitch());
-
-    await screen.findByRole('switch', { name: /^Lock/, checked: false });
-    expect(app.secureStorage.items.has('lockEnabled')).toBe(false);
-  });
-
-  test('it stays off when the keychain write fails', async () => {
-    const app = await renderApp({ scenario: 'firstDay' });
-    app.secureStorage.isWriteFailing = true;
-    await openSettings();
-
-    fireEvent.press(await findLockSwitch());
-
-    await screen.findByText(/didn’t save/);
-    expect(await findLockSwitch()).not.toBeChecked();
-  });
-
-  test('it is disabled with an explanation without a passcode', async () => {
-    await renderApp({
-      scenario: 'firstDay',
-      beforeLaunch: ({ authentication }) => (authentication.method = 'none'),
-    });
-    await openSettings();
-
-    await screen.findByText('This phone has no passcode');
-    expect(await findLockSwitch()).toBeDisabled();
   });
 });

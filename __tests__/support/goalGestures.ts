@@ -5,7 +5,7 @@ import {
   getPointAtAngle,
   getTrackRadius,
 } from '../../src/components/DateDial/dialGeometry';
-import { THUMB_SIZE } from '../../src/components/Slider/sliderScale';
+import { THUMB_SIZE } from '../../src/screens/Plan/Slider/sliderScale';
 
 const DIAL_SIZE = 270;
 const DIAL_EVENTS_PER_TURN = 20;

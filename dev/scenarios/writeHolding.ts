@@ -1,6 +1,9 @@
 import Big from 'big.js';
 
-import type { CalendarDate } from '../../src/domain/calendarDate';
+import {
+  getDayOfMonth,
+  type CalendarDate,
+} from '../../src/domain/calendarDate';
 import { isLiability } from '../../src/domain/holding';
 import { CATEGORY_RULES } from '../../src/domain/holdingRules';
 import type {
@@ -49,7 +52,7 @@ function listOwnPayments(
 ): PaymentPlan[] {
   const monthlyPayments: PaymentPlan[] = [];
   for (let daysAgo = openedDaysAgo - 1; daysAgo >= closedDaysAgo; daysAgo--) {
-    const dayOfMonth = Number(timeline.getDate(daysAgo).slice(8));
+    const dayOfMonth = getDayOfMonth(timeline.getDate(daysAgo));
     if (dayOfMonth === monthlyPayment?.dayOfMonth) {
       monthlyPayments.push({ ...monthlyPayment, daysAgo });
     }

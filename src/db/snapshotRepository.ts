@@ -214,7 +214,7 @@ export async function addToSnapshotTotals(
     FROM changes WHERE snapshots.date = changes.date`);
 }
 
-/** Removes what a mistyped date left behind, which would stretch the charts. */
+/** An unused snapshot, as after a mistyped date, would extend the charts. */
 export async function deleteUnusedBackfilledSnapshots(
   executor: Executor,
   dates: readonly CalendarDate[],

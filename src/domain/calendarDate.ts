@@ -57,6 +57,10 @@ export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
 export function countDaysBetween(
   startDate: CalendarDate,
   endDate: CalendarDate,

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { IsoInstant } from './calendarDate';
 import type { Price, PriceQuote } from './price';
 
-/** Pence quoted as pounds is 100 times off. No real move is half of that. */
+/** A price in pence read as pounds differs by a factor of 100. */
 const SUSPICIOUS_PRICE_RATIO = 50;
 
 export function createPrice(

@@ -21,13 +21,13 @@ export function summariseShortfalls(
 ): Shortfalls {
   const hasLockedPension = (row: RetirementRow): boolean =>
     row.age < inputs.pensionAccessAge && row.pension.openingPence > 0;
-  const hasLockedMoney = (row: RetirementRow): boolean =>
+  const hasLockedBalance = (row: RetirementRow): boolean =>
     hasLockedPension(row) || row.lockedSavingsPence > 0;
 
   const unfundedRows = rows.filter(row => row.shortfallPence > 0);
-  const lockedRows = unfundedRows.filter(hasLockedMoney);
+  const lockedRows = unfundedRows.filter(hasLockedBalance);
   const depletionAge =
-    unfundedRows.find(row => !hasLockedMoney(row))?.age ?? null;
+    unfundedRows.find(row => !hasLockedBalance(row))?.age ?? null;
   const [firstRow] = lockedRows;
   const lastRow = lockedRows.at(-1);
   if (firstRow === undefined || lastRow === undefined) {

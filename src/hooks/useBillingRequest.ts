@@ -22,7 +22,7 @@ export function useBillingRequest(
   const applyEntitlement = useApplyEntitlement();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function waitForAnswer(): Promise<void> {
+  async function waitForResult(): Promise<void> {
     const result = await billing[method]();
     if (result.status !== 'cancelled') {
       applyEntitlement(result);
@@ -33,7 +33,7 @@ export function useBillingRequest(
   async function sendRequest(): Promise<void> {
     setIsBusy(true);
     if (
-      (await waitWithTimeout(waitForAnswer(), REQUEST_TIMEOUT_MS)) === TIMED_OUT
+      (await waitWithTimeout(waitForResult(), REQUEST_TIMEOUT_MS)) === TIMED_OUT
     ) {
       onOutcome('timedOut');
     }

@@ -35,6 +35,16 @@ export function formatMonthAndYear(date: CalendarDate): string {
   return dayjs(date).format('MMMM YYYY');
 }
 
+/** `September` */
+export function formatMonth(date: CalendarDate): string {
+  return dayjs(date).format('MMMM');
+}
+
+/** `Sep` */
+export function formatShortMonth(date: CalendarDate): string {
+  return dayjs(date).format('MMM');
+}
+
 /** `08:15`, in the device's time zone. */
 export function formatTime(instant: IsoInstant): string {
   return dayjs(instant).format('HH:mm');

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -19,7 +18,7 @@ import { useToday } from '../../hooks/useToday';
 import { announceMessage } from '../../utils/announceMessage';
 import { createAdjustableProps } from '../../utils/createAdjustableProps';
 import { formatCount } from '../../utils/formatCount';
-import { formatMonthAndYear } from '../../utils/formatDate';
+import { formatMonth, formatMonthAndYear } from '../../utils/formatDate';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { DialFace } from './DialFace';
@@ -114,7 +113,7 @@ export function DateDial({ value, onChange }: DateDialProps): ReactNode {
             <Text
               weight="medium"
               maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}>
-              {dayjs(value).format('MMMM')}
+              {formatMonth(value)}
             </Text>
             <Text variant="display" maxFontSizeMultiplier={1}>
               {getYear(value)}

@@ -1,6 +1,6 @@
 import type { Holding } from '../holding';
 import {
-  cleanName,
+  normaliseName,
   createLabelGenerator,
   isDateHeading,
   isSummaryLabel,
@@ -21,6 +21,6 @@ export function getHoldingLabels(
     [
       ...holdings.filter(holding => holding.archivedAt === null),
       ...holdings.filter(holding => holding.archivedAt !== null),
-    ].map(({ id, name }) => [id, generateLabel(cleanName(name))]),
+    ].map(({ id, name }) => [id, generateLabel(normaliseName(name))]),
   );
 }

@@ -130,7 +130,7 @@ export function hasGoalQuestion(
   );
 }
 
-/** Returns net worth as it would be after `plans`, evenly thinned. */
+/** Returns net worth as it would be after `plans`, evenly downsampled. */
 export function projectNetWorthHistory(
   plans: SeriesPlan[],
   { snapshotsByDate }: StoredRecords,

@@ -24,13 +24,13 @@ const NUMBER_SUFFIX_PATTERN = / \(\d+\)$/;
 const SPACING_PATTERN = /[\s\u0000-\u001f\u007f\u200b]+/g;
 
 /** Returns `text` as a holding name: on one line, with composed accents. */
-export function cleanName(text: string): string {
+export function normaliseName(text: string): string {
   return text.replace(SPACING_PATTERN, ' ').trim().normalize('NFC');
 }
 
 /** Equal for labels that differ only in case, spacing, quotes or a unit. */
 export function toLabelKey(text: string): string {
-  return cleanName(text)
+  return normaliseName(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‘’]/g, "'")

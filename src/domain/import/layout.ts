@@ -61,18 +61,18 @@ function findNameColumn(columns: ColumnProfile[]): ColumnProfile | null {
   const textColumns = columns.filter(
     column => column.textCount > column.amountCount,
   );
-  const getVariety = (column: ColumnProfile): number =>
+  const getDistinctTextCount = (column: ColumnProfile): number =>
     column.distinctTextCount;
   return (
     findMaxBy(
       textColumns.filter(({ heading }) => isNameHeading(heading.text)),
-      getVariety,
+      getDistinctTextCount,
     ) ??
     findMaxBy(
       textColumns.filter(({ heading }) => !isNoteHeading(heading.text)),
-      getVariety,
+      getDistinctTextCount,
     ) ??
-    findMaxBy(textColumns, getVariety)
+    findMaxBy(textColumns, getDistinctTextCount)
   );
 }
 

@@ -10,7 +10,7 @@ import {
   readDates,
 } from './dateReadings';
 import {
-  cleanName,
+  normaliseName,
   createLabelGenerator,
   isDateHeading,
   isSummaryLabel,
@@ -84,7 +84,7 @@ function readSeries(
   const unreadableLists: UnreadableCell[][] = [];
 
   for (const { nameCell, valueCells } of seriesCells) {
-    const name = cleanName(unescapeFormula(nameCell.text));
+    const name = normaliseName(unescapeFormula(nameCell.text));
     const isSummary = isSummaryLabel(name);
     const list = readValueCells(valueCells, datesByCell, separator);
     const { readings, unreadableCells } = list;

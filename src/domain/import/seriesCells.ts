@@ -41,16 +41,16 @@ export function getColumnLabel(heading: Cell): string {
   return heading.text || `Column ${formatColumn(heading.columnIndex)}`;
 }
 
-/** A quick bound that leaves room for totals and notes beside the holdings. */
-function refuseTooManyNames(nameCount: number): void {
+/** An early check. The doubled limit allows for totals and notes. */
+function assertNameCountInRange(nameCount: number): void {
   if (nameCount > MAX_IMPORT_HOLDING_COUNT * 2) {
     throw new ImportRefusal(REFUSAL_MESSAGES.tooManyHoldings);
   }
 }
 
-function refuseTooManyHoldings(nameCells: Cell[]): void {
+function assertHoldingCountInRange(nameCells: Cell[]): void {
   const names = nameCells.map(({ text }) => text).filter(text => text !== '');
-  refuseTooManyNames(names.length);
+  assertNameCountInRange(names.length);
   if (
     names.filter(name => !isSummaryLabel(name)).length >
     MAX_IMPORT_HOLDING_COUNT
@@ -106,7 +106,7 @@ function collectDatesDown(
   body: Body,
   { dateColumnIndex }: LayoutOfType<'datesDown'>,
 ): LayoutCells {
-  refuseTooManyHoldings(
+  assertHoldingCountInRange(
     body.headings.filter(({ columnIndex }) => columnIndex !== dateColumnIndex),
   );
   const dates = splitDateCells(listDateColumnCells(body, dateColumnIndex));
@@ -130,7 +130,7 @@ function collectDatesAcross(
   const nameCells = body.rowIndexes.map(rowIndex =>
     getCell(body.rows, rowIndex, nameColumnIndex),
   );
-  refuseTooManyHoldings(nameCells);
+  assertHoldingCountInRange(nameCells);
   const amountColumnIndexes = new Set(
     body.rowIndexes
       .flatMap(rowIndex => listFilledCells(body.rows, rowIndex))
@@ -183,7 +183,7 @@ function collectRowPerValue(
     keysByText.set(nameCell.text, key);
     const series = seriesByKey.get(key) ?? { nameCell, valueCells: [] };
     seriesByKey.set(key, series);
-    refuseTooManyNames(seriesByKey.size);
+    assertNameCountInRange(seriesByKey.size);
     const cell = getCell(body.rows, dateCell.rowIndex, valueColumnIndex);
     if (cell.text !== '') {
       series.valueCells.push(toValueCell(cell, dateCell));
@@ -191,7 +191,7 @@ function collectRowPerValue(
   }
 
   const series = [...seriesByKey.values()];
-  refuseTooManyHoldings(series.map(({ nameCell }) => nameCell));
+  assertHoldingCountInRange(series.map(({ nameCell }) => nameCell));
   const usedIndexes = [dateColumnIndex, nameColumnIndex, valueColumnIndex];
   const unusedLabels = body.headings
     .filter(

@@ -37,7 +37,7 @@ function parseRows(
   );
 }
 
-function refuseMisplacedQuote({ errors }: Papa.ParseResult<string[]>): void {
+function assertValidQuotes({ errors }: Papa.ParseResult<string[]>): void {
   const error = errors.find(({ type }) => type === 'Quotes');
   if (error) {
     throw new ImportRefusal(REFUSAL_MESSAGES.unclosedQuote(error.row ?? 0));
@@ -71,11 +71,11 @@ export function readTable(fileText: string): Table {
       throw new ImportRefusal(REFUSAL_MESSAGES.notText);
     }
     const delimiter = DELIMITERS.find(mark => sampleText.includes(mark)) ?? ',';
-    refuseMisplacedQuote(parseRows(text, delimiter, SAMPLE_ROW_COUNT));
+    assertValidQuotes(parseRows(text, delimiter, SAMPLE_ROW_COUNT));
     throw new ImportRefusal(REFUSAL_MESSAGES.noTable);
   }
   const result = parseRows(text, best.delimiter);
-  refuseMisplacedQuote(result);
+  assertValidQuotes(result);
   return {
     rows: result.data,
     sampleKinds: best.sampleKinds,

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
-import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
+import { ContributionSourceFields } from '../../components/LedgerForm/ContributionSourceFields';
 import { QuantityField } from '../../components/LedgerForm/QuantityField';
 import {
   type EntryEditValues,
   hasEditableQuantity,
   previewAmounts,
 } from '../../domain/entryForms';
-import { getTaxTreatment } from '../../domain/holding';
 import { scaleQuantity } from '../../domain/ledger/editEntries';
 import type { EntrySide, EntrySidesProps } from './entrySide';
 
@@ -19,14 +17,14 @@ export function PaymentEditFields({
   counterpartSide,
 }: EntrySidesProps): ReactNode {
   const { control, setValue } = useFormContext<EntryEditValues>();
-  const [amount, date, source] = useWatch({
+  const [amount, date, paymentSource] = useWatch({
     control,
     name: ['amount', 'date', 'paymentSource'],
   });
   const { entry, holding } =
     counterpartSide?.entry.type === 'contribution' ? counterpartSide : side;
-  const { paidPence, grossPence, paymentSource } = previewAmounts(
-    { amount, paymentSource: source },
+  const { paidPence, grossPence } = previewAmounts(
+    { amount, paymentSource },
     holding,
     entry.counterpartTaxTreatment,
   );
@@ -55,25 +53,15 @@ export function PaymentEditFields({
   return (
     <>
       {entry.type === 'contribution' && (
-        <>
-          <AllowanceWarning
-            holding={holding}
-            amountPence={grossPence}
-            date={date}
-            paymentSource={paymentSource}
-            counterpartTaxTreatment={entry.counterpartTaxTreatment}
-            editedEntryId={entry.id}
-          />
-          <PaymentSourceField
-            taxTreatment={getTaxTreatment(holding)}
-            counterpartTaxTreatment={entry.counterpartTaxTreatment}
-            paidPence={paidPence}
-            value={source}
-            onChange={value =>
-              setValue('paymentSource', value, { shouldDirty: true })
-            }
-          />
-        </>
+        <ContributionSourceFields
+          holding={holding}
+          values={{ amount, date, paymentSource }}
+          counterpartTaxTreatment={entry.counterpartTaxTreatment}
+          editedEntryId={entry.id}
+          onSourceChange={value =>
+            setValue('paymentSource', value, { shouldDirty: true })
+          }
+        />
       )}
       {renderQuantityField('quantity', side)}
       {renderQuantityField('counterpartQuantity', counterpartSide)}

@@ -1,11 +1,11 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text/Text';
+import { getDayOfMonth } from '../../domain/calendarDate';
 import { useStyles } from '../../hooks/useStyles';
 import { useToday } from '../../hooks/useToday';
-import { formatLongDate } from '../../utils/formatDate';
+import { formatLongDate, formatShortMonth } from '../../utils/formatDate';
 import { themedStyles } from './styles';
 
 export function DateTile(): ReactNode {
@@ -23,14 +23,14 @@ export function DateTile(): ReactNode {
         weight="medium"
         color="tileAccent"
         allowFontScaling={false}>
-        {dayjs(today).format('MMM')}
+        {formatShortMonth(today)}
       </Text>
       <Text
         variant="subheading"
         color="tileAccent"
         allowFontScaling={false}
         style={styles.dateTileDay}>
-        {dayjs(today).format('D')}
+        {getDayOfMonth(today)}
       </Text>
     </View>
   );

@@ -45,6 +45,35 @@ function isUnanswered(item: ReviewItem, goal: Goal): boolean {
   );
 }
 
+function SectionHeading({
+  title,
+  description,
+}: {
+  title: string;
+  description: string;
+}): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View style={styles.sectionHeading}>
+      <Heading title={title} />
+      <Text variant="caption" color="textSecondary">
+        {description}
+      </Text>
+    </View>
+  );
+}
+
+function IgnoredLabels({ labels }: { labels: string[] }): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    labels.length > 0 && (
+      <Text variant="caption" color="textSecondary" style={styles.footnote}>
+        Not read as balances: {labels.join(', ')}.
+      </Text>
+    )
+  );
+}
+
 export function ImportReview({
   loadedImport,
   goal,
@@ -82,12 +111,7 @@ export function ImportReview({
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
     if (item.type === 'heading') {
       return (
-        <View style={styles.sectionHeading}>
-          <Heading title={item.title} />
-          <Text variant="caption" color="textSecondary">
-            {item.description}
-          </Text>
-        </View>
+        <SectionHeading title={item.title} description={item.description} />
       );
     }
     return (
@@ -134,16 +158,7 @@ export function ImportReview({
             />
           </View>
         }
-        ListFooterComponent={
-          file.ignoredLabels.length > 0 ? (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={styles.footnote}>
-              Not read as balances: {file.ignoredLabels.join(', ')}.
-            </Text>
-          ) : null
-        }
+        ListFooterComponent={<IgnoredLabels labels={file.ignoredLabels} />}
       />
       <ImportFooter
         plans={plans}

@@ -5,6 +5,7 @@ import {
   LinearGradient,
   Path,
   vec,
+  type SkPoint,
 } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
@@ -29,12 +30,47 @@ export interface FanChartProps {
   bands: PercentileBand[];
   /** The year or age of each band. */
   axisValues: number[];
-  /** Drawn as a level line. */
+  /** Drawn as a horizontal line. */
   targetPence?: number;
-  /** The band at which work stops, drawn as an upright line. */
+  /** The band at which work stops, drawn as a vertical line. */
   stopIndex?: number;
   /** Must be stable. Receives an index into `bands`, or null. */
   onScrub(index: number | null): void;
+}
+
+interface ReferenceLine {
+  label: string;
+  start: SkPoint;
+  end: SkPoint;
+  labelPosition: { top: number; left?: number; right?: number };
+}
+
+function createStopLine(stopX: number, width: number): ReferenceLine {
+  return {
+    label: 'Stop work',
+    start: vec(stopX, 0),
+    end: vec(stopX, FAN_HEIGHT),
+    labelPosition:
+      stopX < width / 2
+        ? { top: -REFERENCE_LABEL_HEIGHT, left: stopX }
+        : { top: -REFERENCE_LABEL_HEIGHT, right: width - stopX },
+  };
+}
+
+function createTargetLine(
+  label: string,
+  targetY: number,
+  width: number,
+): ReferenceLine {
+  return {
+    label,
+    start: vec(0, targetY),
+    end: vec(width, targetY),
+    labelPosition: {
+      top: targetY - REFERENCE_LABEL_HEIGHT,
+      left: 0,
+    },
+  };
 }
 
 function FanChartView({
@@ -59,27 +95,14 @@ function FanChartView({
   });
 
   const { tint } = getToneColors('cyan', theme);
-  const stopX = xPositions[stopIndex ?? 0] ?? 0;
   const reference =
     targetPence === undefined
-      ? {
-          label: 'Stop work',
-          start: vec(stopX, 0),
-          end: vec(stopX, FAN_HEIGHT),
-          labelPosition:
-            stopX < width / 2
-              ? { top: -REFERENCE_LABEL_HEIGHT, left: stopX }
-              : { top: -REFERENCE_LABEL_HEIGHT, right: width - stopX },
-        }
-      : {
-          label: `Target ${formatCompact(targetPence)}`,
-          start: vec(0, toY(targetPence)),
-          end: vec(width, toY(targetPence)),
-          labelPosition: {
-            top: toY(targetPence) - REFERENCE_LABEL_HEIGHT,
-            left: 0,
-          },
-        };
+      ? createStopLine(xPositions[stopIndex ?? 0] ?? 0, width)
+      : createTargetLine(
+          `Target ${formatCompact(targetPence)}`,
+          toY(targetPence),
+          width,
+        );
 
   return (
     <View style={targetPence === undefined && styles.labelRow}>

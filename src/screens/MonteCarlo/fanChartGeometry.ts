@@ -1,8 +1,8 @@
 import type { PercentileBand } from '../../domain/monteCarlo';
 
 /**
- * Over decades the 90th percentile dwarfs the others, so the axis stops at this
- * multiple of the highest median and the fan leaves through the top.
+ * Over decades the 90th percentile far exceeds the others, so the axis ends at
+ * this multiple of the highest median and higher values are clipped.
  */
 const MAX_MEDIAN_MULTIPLE = 2.5;
 const TARGET_HEADROOM = 1.15;

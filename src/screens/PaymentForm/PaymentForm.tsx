@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
 import { FormTextField } from '../../components/Field/FormTextField';
+import { ContributionSourceFields } from '../../components/LedgerForm/ContributionSourceFields';
 import { EntryDetailFields } from '../../components/LedgerForm/EntryDetailFields';
 import { LedgerFormSheet } from '../../components/LedgerForm/LedgerFormSheet';
 import { PaymentQuantityField } from '../../components/LedgerForm/PaymentQuantityField';
-import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
 import { SwitchRow } from '../../components/ListRow/SwitchRow';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { getEntryActionLabels } from '../../config/entries';
 import { paymentFormSchema, previewAmounts } from '../../domain/entryForms';
-import { getTaxTreatment, isLiability } from '../../domain/holding';
+import { isLiability } from '../../domain/holding';
 import type { PaymentInput } from '../../domain/ledger/ledgerInputs';
 import { getDefaultPaymentSource } from '../../domain/ledger/payments';
 import type { ValuedHolding } from '../../domain/valuedHolding';
@@ -59,10 +58,7 @@ export function PaymentForm({
   });
   const values = form.watch();
   const isContribution = values.type === 'contribution';
-  const { paidPence, grossPence, paymentSource } = previewAmounts(
-    values,
-    holding,
-  );
+  const { paidPence, grossPence } = previewAmounts(values, holding);
 
   async function savePayment(
     fields: Omit<PaymentInput, 'holdingId'>,
@@ -98,22 +94,13 @@ export function PaymentForm({
         isMoney
       />
       {isContribution && (
-        <>
-          <AllowanceWarning
-            holding={holding}
-            amountPence={grossPence}
-            date={values.date}
-            paymentSource={paymentSource}
-          />
-          <PaymentSourceField
-            taxTreatment={getTaxTreatment(holding)}
-            paidPence={paidPence}
-            value={values.paymentSource}
-            onChange={source =>
-              form.setValue('paymentSource', source, SET_OPTIONS)
-            }
-          />
-        </>
+        <ContributionSourceFields
+          holding={holding}
+          values={values}
+          onSourceChange={source =>
+            form.setValue('paymentSource', source, SET_OPTIONS)
+          }
+        />
       )}
       <PaymentQuantityField
         name="quantity"

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
 import { Icon } from '../../components/Icon/Icon';
-import { Slider } from '../../components/Slider/Slider';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import type { GoalPlan } from '../../domain/goalPlan';
@@ -17,6 +16,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNeededPounds } from '../../utils/formatGoal';
 import { ProjectionChart } from './ProjectionChart';
 import { ProjectionOutcome } from './ProjectionOutcome';
+import { Slider } from './Slider/Slider';
 import { styles } from './styles';
 import { useMonthlyAmountDraft } from './useMonthlyAmountDraft';
 

@@ -11,7 +11,10 @@ import { memo, type ReactNode, useMemo } from 'react';
 
 import { ChartAxis } from '../../components/ChartAxis/ChartAxis';
 import { ChartCursor } from '../../components/ChartCursor/ChartCursor';
-import { ChartLegend } from '../../components/ChartLegend/ChartLegend';
+import {
+  ChartLegend,
+  type LegendItem,
+} from '../../components/ChartLegend/ChartLegend';
 import { ScrubArea } from '../../components/ScrubArea/ScrubArea';
 import { Text } from '../../components/Text/Text';
 import type { Formatter } from '../../domain/formatter';
@@ -21,6 +24,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
+import type { Theme } from '../../styles/theme';
 import { getToneColors } from '../../styles/tones';
 import {
   calculateBarX,
@@ -28,6 +32,7 @@ import {
   MARKER_ROW_HEIGHT,
   placeMarkers,
   SHORTFALL_STRIP_HEIGHT,
+  type BalancePaths,
 } from './balanceChartGeometry';
 import type { Milestone } from './milestones';
 import { themedStyles } from './styles';
@@ -58,6 +63,35 @@ function describeBalances(
         `${formatPounds(savingsPence + pensionPence)} at ${age}`,
     );
   return `Savings and pensions by age: ${descriptions.join(', ')}`;
+}
+
+/** Omits a series that has no bar. */
+function listSeries(
+  paths: BalancePaths,
+  theme: Theme,
+): Array<LegendItem & { path: string }> {
+  return [
+    {
+      label: 'Savings',
+      path: paths.savings,
+      color: getToneColors('green', theme).tint,
+    },
+    {
+      label: 'Pensions',
+      path: paths.pension,
+      color: getToneColors('violet', theme).tint,
+    },
+    {
+      label: 'Debts',
+      path: paths.debt,
+      color: getToneColors('orange', theme).tint,
+    },
+    {
+      label: 'Not covered',
+      path: paths.shortfall,
+      color: theme.colors.negative,
+    },
+  ].filter(({ path }) => path !== '');
 }
 
 function BalanceChartView({
@@ -91,24 +125,7 @@ function BalanceChartView({
   const paths = createBalancePaths(projection, { width, top, bottom: height });
 
   const { colors } = theme;
-  const series = [
-    {
-      label: 'Savings',
-      path: paths.savings,
-      color: getToneColors('green', theme).tint,
-    },
-    {
-      label: 'Pensions',
-      path: paths.pension,
-      color: getToneColors('violet', theme).tint,
-    },
-    {
-      label: 'Debts',
-      path: paths.debt,
-      color: getToneColors('orange', theme).tint,
-    },
-    { label: 'Not covered', path: paths.shortfall, color: colors.negative },
-  ].filter(({ path }) => path !== '');
+  const series = listSeries(paths, theme);
 
   return (
     <>

@@ -44,7 +44,7 @@ export function Overview({
           isFunded={isFunded}
           onReset={() => onStopAgeChange(null)}
         />
-        {/* An overlay, so that the chart stays still under the finger. */}
+        {/* An overlay, so that the chart's position is fixed during a scrub. */}
         {scrubbedBalances && (
           <View style={styles.scrubHeadline}>
             <ScrubHeadline balances={scrubbedBalances} />

@@ -24,8 +24,8 @@ function describeAccessAge({
   return `before your ${event} at ${accessAge}`;
 }
 
-/** Explains a funded stop age that only locked money keeps from being earlier. */
-function LockedMoneyNotice({
+/** Shown when the age before `stopAge` is unfunded only while a balance is locked. */
+function LockedBalanceNotice({
   inputs,
   stopAge,
 }: ShortfallNoticeProps): ReactNode {
@@ -77,5 +77,5 @@ export function ShortfallNotice(props: ShortfallNoticeProps): ReactNode {
       />
     );
   }
-  return <LockedMoneyNotice {...props} />;
+  return <LockedBalanceNotice {...props} />;
 }

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card/ListCard';
 import { Heading } from '../../components/Heading/Heading';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { ProBanner } from '../../components/ProBanner/ProBanner';
 import { ReminderRow } from '../../components/ReminderRow/ReminderRow';
 import { ScrollScreen } from '../../components/Screen/ScrollScreen';
 import { AppearanceRow } from './AppearanceRow';
 import { AssumptionsCard } from './AssumptionsCard';
 import { DataCard } from './DataCard';
 import { PrivacyCard } from './PrivacyCard';
+import { ProBanner } from './ProBanner/ProBanner';
 import { RestorePurchaseRow } from './RestorePurchaseRow';
 
 export function SettingsScreen(): ReactNode {

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
 import { FormTextField } from '../../components/Field/FormTextField';
+import { ContributionSourceFields } from '../../components/LedgerForm/ContributionSourceFields';
 import { EntryDetailFields } from '../../components/LedgerForm/EntryDetailFields';
 import { LedgerFormSheet } from '../../components/LedgerForm/LedgerFormSheet';
 import { PaymentQuantityField } from '../../components/LedgerForm/PaymentQuantityField';
-import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
 import {
   previewAmounts,
   transferFormSchema,
@@ -42,7 +41,7 @@ function TransferSideFields({
 }: TransferSideFieldsProps): ReactNode {
   const { setValue } = useFormContext<TransferValues>();
   const sourceTreatment = getTaxTreatment(source);
-  const { paidPence, grossPence, paymentSource } = previewAmounts(
+  const { paidPence, grossPence } = previewAmounts(
     values,
     target,
     sourceTreatment,
@@ -50,19 +49,11 @@ function TransferSideFields({
 
   return (
     <>
-      <AllowanceWarning
+      <ContributionSourceFields
         holding={target}
-        amountPence={grossPence}
-        date={values.date}
-        paymentSource={paymentSource}
+        values={values}
         counterpartTaxTreatment={sourceTreatment}
-      />
-      <PaymentSourceField
-        taxTreatment={getTaxTreatment(target)}
-        counterpartTaxTreatment={sourceTreatment}
-        paidPence={paidPence}
-        value={values.paymentSource}
-        onChange={value => setValue('paymentSource', value)}
+        onSourceChange={value => setValue('paymentSource', value)}
       />
       <PaymentQuantityField
         name="quantity"

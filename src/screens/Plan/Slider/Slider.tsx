@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useHaptics } from '../../hooks/useHaptics';
-import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { useStyles } from '../../hooks/useStyles';
-import { createAdjustableProps } from '../../utils/createAdjustableProps';
-import { Text } from '../Text/Text';
+import { Text } from '../../../components/Text/Text';
+import { useHaptics } from '../../../hooks/useHaptics';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
+import { useStyles } from '../../../hooks/useStyles';
+import { createAdjustableProps } from '../../../utils/createAdjustableProps';
 import {
   getAdjacentStop,
   getPositionOfValue,

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { EntitlementStatus } from '../../domain/entitlement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useEntitlementStatus } from '../../hooks/useIsPro';
-import { BrandGradient } from '../BrandGradient/BrandGradient';
-import { BrandMark } from '../BrandMark/BrandMark';
-import { Pill } from '../Pill/Pill';
-import { Text } from '../Text/Text';
+import { BrandGradient } from '../../../components/BrandGradient/BrandGradient';
+import { BrandMark } from '../../../components/BrandMark/BrandMark';
+import { Pill } from '../../../components/Pill/Pill';
+import { Text } from '../../../components/Text/Text';
+import type { EntitlementStatus } from '../../../domain/entitlement';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useEntitlementStatus } from '../../../hooks/useIsPro';
 import { styles } from './styles';
 
 const CAPTIONS: Record<EntitlementStatus, string> = {

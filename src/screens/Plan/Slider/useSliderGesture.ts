@@ -15,7 +15,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durationsMs } from '../../styles/tokens';
+import { durationsMs } from '../../../styles/tokens';
 import {
   getPositionOfValue,
   getValueAtPosition,

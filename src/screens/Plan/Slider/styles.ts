@@ -1,5 +1,5 @@
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { radii, sizes } from '../../styles/tokens';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { radii, sizes } from '../../../styles/tokens';
 import { THUMB_SIZE } from './sliderScale';
 
 const TRACK_HEIGHT = 8;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../../styles/tokens';
 
 export const styles = StyleSheet.create({
   banner: {
