@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { recordValuation } from '../../src/operations/entryOperations';
+import {
+  closeHolding,
+  deleteHolding,
+} from '../../src/operations/holdingOperations';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
 import { renderApp } from '../support/renderApp';
 
@@ -9,7 +13,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** Seeds a holding worth `previousPence` on Friday and `valuePence` today, a Monday. */
 function seedChange(category, previousPence, valuePence) {
   return async context => {
-    const { holdingId } = await seedHolding(context, await seedGoal(context), {
+    const goal = await seedGoal(context);
+    const { holdingId } = await seedHolding(context, goal, {
       category,
       balancePence: valuePence,
     });
@@ -18,6 +23,7 @@ function seedChange(category, previousPence, valuePence) {
       valuePence: previousPence,
       date: '2027-01-08',
     });
+    return { goal, holdingId };
   };
 }
 
@@ -37,6 +43,39 @@ test('a change from £0 has no percentage', async () => {
   await renderApp({ seed: seedChange('cash', 0, 500_00) });
 
   expect(await screen.findByText('+£500 since Friday')).toBeVisible();
+});
+
+test('a newly added holding is not presented as a gain', async () => {
+  await renderApp({
+    async seed(context) {
+      const { goal } = await seedChange('cash', 1_000_00, 1_000_00)(context);
+      await seedHolding(context, goal, { balancePence: 5_000_00 });
+    },
+  });
+
+  expect(
+    await screen.findByText('+£5,000 since Friday, with holdings added'),
+  ).toBeVisible();
+});
+
+test.each([
+  ['closed', closeHolding],
+  ['deleted', deleteHolding],
+])('a %s holding is not presented as a loss', async (_state, removeHolding) => {
+  await renderApp({
+    async seed(context) {
+      const { holdingId } = await seedChange(
+        'cash',
+        1_000_00,
+        1_000_00,
+      )(context);
+      await removeHolding(context, { holdingId });
+    },
+  });
+
+  expect(
+    await screen.findByText('−£1,000 since Friday, with holdings removed'),
+  ).toBeVisible();
 });
 
 test('the chart has a spoken summary', async () => {

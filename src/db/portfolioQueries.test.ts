@@ -14,6 +14,7 @@ test('net worth is assets less liabilities', async () => {
     liabilitiesPence: 2_000_00,
     netWorthPence: 3_000_00,
     previousSnapshot: null,
+    holdingEventTypes: [],
   });
 });
 

@@ -5,6 +5,7 @@ import type { Holding } from '../domain/holding';
 import { calculatePositionPence } from '../domain/ledger/replayEntries';
 import { getPriceKey, toPriceId, type Price } from '../domain/price';
 import {
+  type HoldingEventType,
   type NetWorthSummary,
   summariseNetWorth,
   type ValuedHolding,
@@ -55,6 +56,17 @@ async function readActivityByHolding(
   return new Map(rows.map(row => [row[0], row]));
 }
 
+async function listHoldingEventTypes(
+  executor: Executor,
+  previousDate: CalendarDate | null,
+): Promise<HoldingEventType[]> {
+  const rows = await executor.values<[HoldingEventType]>(sql`
+    SELECT DISTINCT type FROM entries
+    WHERE date > ${previousDate} AND type IN ('added', 'removed')
+      AND change_pence <> 0`);
+  return rows.flat();
+}
+
 function toValuedHolding(
   holding: Holding,
   priceById: ReadonlyMap<string, Price>,
@@ -88,14 +100,14 @@ export async function readPortfolio(
   today: CalendarDate,
 ): Promise<Portfolio> {
   const previousSnapshot = await findSnapshotTotalBefore(executor, today);
+  const previousDate = previousSnapshot?.date ?? null;
   const prices = await listPrices(executor);
   const priceById = new Map(prices.map(price => [toPriceId(price), price]));
-  const activityByHolding = await readActivityByHolding(
-    executor,
-    previousSnapshot?.date ?? null,
-  );
+  const activityByHolding = await readActivityByHolding(executor, previousDate);
   const holdings = (await listHoldings(executor)).map(holding =>
     toValuedHolding(holding, priceById, activityByHolding.get(holding.id)),
   );
-  return { holdings, summary: summariseNetWorth(holdings, previousSnapshot) };
+  const eventTypes = await listHoldingEventTypes(executor, previousDate);
+  const summary = summariseNetWorth(holdings, previousSnapshot, eventTypes);
+  return { holdings, summary };
 }

@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendarDate';
-import { type Holding, isLiability } from './holding';
+import type { EntryType } from './entry';
+import { type Holding, isLiability, toNetWorthPence } from './holding';
 import type { Price } from './price';
 import type { SnapshotTotal } from './snapshot';
 
@@ -17,6 +18,8 @@ export interface ValuedHolding extends Holding {
   growthPence: number | null;
 }
 
+export type HoldingEventType = Extract<EntryType, 'added' | 'removed'>;
+
 export interface NetWorthSummary {
   assetsPence: number;
   /** Positive. */
@@ -24,11 +27,27 @@ export interface NetWorthSummary {
   netWorthPence: number;
   /** The latest snapshot before today. */
   previousSnapshot: SnapshotTotal | null;
+  /** What has happened since `previousSnapshot` that is no gain or loss. */
+  holdingEventTypes: HoldingEventType[];
+}
+
+/** A deleted holding leaves no entry, only its share of earlier totals. */
+function hasDeletedHolding(
+  holdings: readonly ValuedHolding[],
+  previousSnapshot: SnapshotTotal | null,
+): boolean {
+  const remainingPence = holdings.reduce(
+    (sum, { category, previousValuePence }) =>
+      sum + toNetWorthPence(category, previousValuePence ?? 0),
+    0,
+  );
+  return remainingPence !== (previousSnapshot?.netWorthPence ?? 0);
 }
 
 export function summariseNetWorth(
   holdings: readonly ValuedHolding[],
   previousSnapshot: SnapshotTotal | null,
+  recordedEventTypes: readonly HoldingEventType[],
 ): NetWorthSummary {
   let assetsPence = 0;
   let liabilitiesPence = 0;
@@ -40,5 +59,15 @@ export function summariseNetWorth(
     }
   }
   const netWorthPence = assetsPence - liabilitiesPence;
-  return { assetsPence, liabilitiesPence, netWorthPence, previousSnapshot };
+  const eventTypes = new Set(recordedEventTypes);
+  if (hasDeletedHolding(holdings, previousSnapshot)) {
+    eventTypes.add('removed');
+  }
+  return {
+    assetsPence,
+    liabilitiesPence,
+    netWorthPence,
+    previousSnapshot,
+    holdingEventTypes: [...eventTypes].sort(),
+  };
 }

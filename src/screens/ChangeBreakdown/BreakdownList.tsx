@@ -76,6 +76,12 @@ function BreakdownHeader({
             />
           </Card>
           <BreakdownLines breakdown={breakdown} />
+          {breakdown.growthPence !== 0 && (
+            <Text variant="caption" color="textSecondary">
+              Growth includes any payments you haven’t recorded, such as those
+              behind imported balances.
+            </Text>
+          )}
           <Heading title="Biggest movers" />
         </>
       )}

@@ -20,7 +20,7 @@ interface ChipContent {
 }
 
 function describeChange(
-  { netWorthPence, previousSnapshot }: NetWorthSummary,
+  { netWorthPence, previousSnapshot, holdingEventTypes }: NetWorthSummary,
   today: CalendarDate,
   formatter: Formatter,
 ): ChipContent {
@@ -32,15 +32,23 @@ function describeChange(
   if (changePence === 0) {
     return { icon: 'trending-neutral', text: `No change ${sinceText}` };
   }
-  const changePct = calculateChangePct(
-    previousSnapshot.netWorthPence,
-    netWorthPence,
-  );
   // A change of under £1 would round to "£0".
   const formatChange =
     Math.abs(changePence) < 100
       ? formatter.formatSignedExact
       : formatter.formatSignedPounds;
+  // A trend arrow and a percentage would present these as a gain or a loss.
+  if (holdingEventTypes.length > 0) {
+    return {
+      icon: 'swap-vertical',
+      emphasis: formatChange(changePence),
+      text: `${sinceText}, with holdings ${holdingEventTypes.join(' and ')}`,
+    };
+  }
+  const changePct = calculateChangePct(
+    previousSnapshot.netWorthPence,
+    netWorthPence,
+  );
   return {
     icon: changePence > 0 ? 'trending-up' : 'trending-down',
     emphasis: formatChange(changePence),
