@@ -33,6 +33,30 @@ test('a negative balance is refused with a hint about "I owe"', async () => {
   await expectText(/add it under “I owe”/);
 });
 
+test.each([
+  ['Cash', 'Cash ISA', 'ISA'],
+  ['ISA or fund', 'Moneybox LISA', 'Lifetime'],
+  ['ISA or fund', 'Vanguard SIPP', 'SIPP'],
+  ['Pension', 'My SIPP', 'SIPP'],
+])('%s named "%s" selects %s', async (categoryLabel, name, expectedLabel) => {
+  await renderHoldingForm(categoryLabel);
+
+  await fillFields({ Name: name });
+
+  expect(
+    await screen.findByRole('radio', { name: expectedLabel }),
+  ).toBeChecked();
+});
+
+test('a name does not override the wrapper that the user picked', async () => {
+  await renderHoldingForm('ISA or fund');
+  await chooseRadio('None');
+
+  await fillFields({ Name: 'Next year’s ISA' });
+
+  expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
+});
+
 test('a property is not saved until the goal question is answered', async () => {
   await renderHoldingForm('Property');
 

@@ -6,6 +6,7 @@ import { isMostlyNegative, type Reading } from './readings';
 // "Lisa" at the start of a name is a person.
 const ISA_PATTERN = /\bj?isas?\b|\blisa$/;
 const LIFETIME_ISA_PATTERN = /\blisa$|\blifetime\b/;
+const SIPP_PATTERN = /\bsipps?\b/;
 
 // The first match wins: a "Car loan" is a loan and a "House deposit" is cash.
 const CATEGORY_PATTERNS: Array<[Category, RegExp]> = [
@@ -59,16 +60,14 @@ export function suggestWrapper(
   category: Category,
 ): Pick<Holding, 'wrapper' | 'isaType'> {
   const key = toLabelKey(name);
-  if (category === 'pension') {
-    return {
-      wrapper: /\bsipps?\b/.test(key) ? 'sipp' : 'workplace',
-      isaType: null,
-    };
+  const { wrappers } = CATEGORY_RULES[category];
+  if (wrappers.includes('sipp') && SIPP_PATTERN.test(key)) {
+    return { wrapper: 'sipp', isaType: null };
   }
-  if (
-    CATEGORY_RULES[category].wrappers.includes('isa') &&
-    ISA_PATTERN.test(key)
-  ) {
+  if (category === 'pension') {
+    return { wrapper: 'workplace', isaType: null };
+  }
+  if (wrappers.includes('isa') && ISA_PATTERN.test(key)) {
     const isaType = LIFETIME_ISA_PATTERN.test(key) ? 'lifetime' : 'standard';
     return { wrapper: 'isa', isaType };
   }

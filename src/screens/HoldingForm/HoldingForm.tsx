@@ -22,6 +22,7 @@ import { AllowanceFields } from './AllowanceFields';
 import { CATEGORY_COPY } from './categoryCopy';
 import { CategoryFields } from './CategoryFields';
 import { GoalInclusionFields } from './GoalInclusionFields';
+import { useSuggestedWrapper } from './useSuggestedWrapper';
 import { useTickerCheck } from './useTickerCheck';
 import { ValueFields } from './ValueFields';
 import { WrapperFields } from './WrapperFields';
@@ -54,6 +55,7 @@ export function HoldingForm({
   });
   const values = form.watch();
   const { errors } = form.formState;
+  useSuggestedWrapper(form, values, holding === null);
 
   // A stored ticker is not checked again, so a delisted share stays editable.
   const priceKey = parsePriceKey(values);

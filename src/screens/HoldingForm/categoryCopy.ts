@@ -23,6 +23,11 @@ export const CATEGORY_COPY: Record<Category, CategoryCopy> = {
     amountHint: 'What it would sell for. Add any finance under “I owe”.',
   },
   mortgage: { exampleName: 'Home mortgage', amountLabel: 'Amount owed' },
-  loan: { exampleName: 'Student loan', amountLabel: 'Amount owed' },
+  loan: {
+    exampleName: 'Car loan',
+    amountLabel: 'Amount owed',
+    amountHint:
+      'If it counts toward your goal, you’ll save enough to clear it too. You may want to leave out a student loan.',
+  },
   credit_card: { exampleName: 'Everyday card', amountLabel: 'Amount owed' },
 };

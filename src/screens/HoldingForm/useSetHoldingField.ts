@@ -11,7 +11,7 @@ type SetHoldingField = <Name extends keyof HoldingFormValues>(
 export function useSetHoldingField(): SetHoldingField {
   const { setValue, clearErrors } = useFormContext<HoldingFormValues>();
   return (name, value) => {
-    setValue(name, value, { shouldDirty: true });
+    setValue(name, value, { shouldDirty: true, shouldTouch: true });
     clearErrors(name);
   };
 }

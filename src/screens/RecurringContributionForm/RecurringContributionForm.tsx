@@ -7,7 +7,7 @@ import { LedgerFormSheet } from '../../components/LedgerForm/LedgerFormSheet';
 import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
 import { Text } from '../../components/Text/Text';
 import { previewAmounts } from '../../domain/entryForms';
-import { getTaxTreatment } from '../../domain/holding';
+import { getTaxTreatment, isLiability } from '../../domain/holding';
 import type {
   RecurringContribution,
   RecurringContributionDetails,
@@ -82,6 +82,11 @@ export function RecurringContributionForm({
         control={form.control}
         name="amount"
         label="Amount each month"
+        hint={
+          isLiability(holding.category)
+            ? 'Leave out the interest, as this all comes off what you owe.'
+            : undefined
+        }
         autoFocus={previous === null}
         isLarge
         isMoney
