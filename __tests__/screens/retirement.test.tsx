@@ -41,11 +41,11 @@ describe('the projection', () => {
     expect(await screen.findByText('At this pace, from age 49')).toBeVisible();
   });
 
-  test('the headline shows the earliest age and its year', async () => {
+  test('the headline shows the earliest age and when it is funded', async () => {
     await renderRetirement();
 
     await expectStopAge('49');
-    expect(screen.getByText('in 2035')).toBeVisible();
+    expect(screen.getByText('in January 2036')).toBeVisible();
   });
 
   test('a tap on a year shows its figures to the penny', async () => {
@@ -104,6 +104,36 @@ describe('the projection', () => {
 
     expect(screen.queryByText(/£\d/)).toBeNull();
     expect(screen.queryByLabelText(/£\d/)).toBeNull();
+  });
+});
+
+describe('the monthly amounts', () => {
+  test('a chosen amount is shown beside the projection', async () => {
+    await renderRetirement();
+
+    expect(
+      await screen.findByText('£1,000 to savings, £0 to pensions'),
+    ).toBeVisible();
+  });
+
+  test('an amount that the user has not chosen is flagged', async () => {
+    await renderRetirement({ monthlyPence: null });
+
+    expect(await screen.findByText('If you save £1,693 a month')).toBeVisible();
+  });
+
+  test('a recurring pension payment goes into pensions', async () => {
+    await renderRetirement({ recurringPensionPence: 1_000_00 });
+
+    await expectStopAge('48');
+  });
+
+  test('Plan compares recurring payments with the required amount', async () => {
+    await renderSaverOnPlan({ recurringPensionPence: 1_000_00 });
+
+    expect(
+      await screen.findByText('£693 a month less than needed'),
+    ).toBeVisible();
   });
 });
 

@@ -1,5 +1,6 @@
 import { setGoalAmounts } from '../../src/operations/goalOperations';
 import { seedGoal, seedHolding } from './goalFixtures';
+import { seedRecurring } from './recurringFixture';
 import { renderApp } from './renderApp';
 import { openTab } from './screenSteps';
 
@@ -9,6 +10,7 @@ const DEFAULT_SAVER = {
   savingsPence: 100_000_00,
   pensionPence: 200_000_00,
   monthlyPence: 1_000_00 as number | null,
+  recurringPensionPence: null as number | null,
   annualSpendPence: 30_000_00 as number | null,
   privacyMode: false,
 };
@@ -29,12 +31,18 @@ export async function renderSaverOnPlan(
         chosenMonthlyPence: saver.monthlyPence,
       });
       await seedHolding(context, goal, { balancePence: saver.savingsPence });
-      await seedHolding(context, goal, {
+      const { holdingId } = await seedHolding(context, goal, {
         name: 'Work pension',
         category: 'pension',
         wrapper: 'workplace',
         balancePence: saver.pensionPence,
       });
+      if (saver.recurringPensionPence !== null) {
+        await seedRecurring(context, holdingId, {
+          amountPence: saver.recurringPensionPence,
+          paymentSource: 'salary',
+        });
+      }
     },
   });
   await openTab('Plan');

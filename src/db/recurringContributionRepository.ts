@@ -25,6 +25,12 @@ export function listRecurringContributions(
   );
 }
 
+export function listAllRecurringContributions(
+  executor: Executor,
+): Promise<RecurringContribution[]> {
+  return selectRows(executor, recurringContributions, sql`ORDER BY rowid`);
+}
+
 export async function findRecurringContribution(
   executor: Executor,
   id: string,

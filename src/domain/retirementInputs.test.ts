@@ -26,6 +26,7 @@ function createInputsFrom(
       today: '2027-01-11',
       annualSpendPence: 30_000_00,
       monthlySavingsPence: 0,
+      monthlyPensionPence: 0,
       growthRatePct: 5,
     },
     { ...DEFAULT_SETTINGS, ...settings },

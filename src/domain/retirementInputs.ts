@@ -27,6 +27,7 @@ export interface RetirementSources {
   today: CalendarDate;
   annualSpendPence: number;
   monthlySavingsPence: number;
+  monthlyPensionPence: number;
   growthRatePct: number;
 }
 
@@ -120,7 +121,6 @@ export function createRetirementInputs(
       balancePence: sumIncludedPence(holdings, 'lifetimeIsa'),
       accessAge: figures.lifetimeIsaAccessAge,
     },
-    monthlyPensionPence: settings.monthlyPensionPence,
     pensionAccessAge: settings.pensionAccessAge,
     inflationRatePct: settings.isInflationIncluded
       ? settings.inflationRatePct

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
+  listAllRecurringContributions,
   listRecurringContributions,
   readDuePayments,
 } from '../db/recurringContributionRepository';
@@ -15,6 +16,14 @@ export function useRecurringContributions(
 ): UseQueryResult<RecurringContribution[]> {
   return useDatabaseQuery(['recurringContributions', holdingId], database =>
     database.read(executor => listRecurringContributions(executor, holdingId)),
+  );
+}
+
+export function useAllRecurringContributions(): UseQueryResult<
+  RecurringContribution[]
+> {
+  return useDatabaseQuery(['allRecurringContributions'], database =>
+    database.read(listAllRecurringContributions),
   );
 }
 

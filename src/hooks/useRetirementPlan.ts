@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 
 import type { GoalPlan } from '../domain/goalPlan';
+import {
+  resolveRetirementMonthlyAmounts,
+  type RetirementMonthlyAmounts,
+} from '../domain/monthlyAmounts';
 import { findEarliestStopAge } from '../domain/retirement';
 import {
   createRetirementInputs,
@@ -14,6 +18,7 @@ import type { Settings } from '../domain/settings/settings';
 import type { QueryState } from '../types/queryState';
 import { useSelectedGoalPlan } from './useGoalPlans';
 import { useHoldings } from './useHoldings';
+import { useAllRecurringContributions } from './useRecurringContributions';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
@@ -28,6 +33,7 @@ export interface RetirementOutlook {
 export interface RetirementPlan {
   goalPlan: GoalPlan;
   holdings: RetirementHolding[];
+  monthlyAmounts: RetirementMonthlyAmounts;
   /** Null while the birth date or the annual spending is missing. */
   outlook: RetirementOutlook | null;
 }
@@ -46,31 +52,45 @@ function calculateOutlook(
 export function useRetirementPlan(): QueryState<RetirementPlan> {
   const goalPlanQuery = useSelectedGoalPlan();
   const holdingsQuery = useHoldings();
+  const recurringQuery = useAllRecurringContributions();
   const settings = useSettings();
   const today = useToday();
   const goalPlan = goalPlanQuery.data;
   const allHoldings = holdingsQuery.data;
+  const recurringContributions = recurringQuery.data;
 
   const data = useMemo(() => {
-    if (!goalPlan || !allHoldings) {
+    if (!goalPlan || !allHoldings || !recurringContributions) {
       return undefined;
     }
     const { id, annualSpendPence } = goalPlan.goal;
     const { birthDate, retirementHoldingOverrides: overrides } = settings;
     const holdings = listRetirementHoldings(allHoldings, id, overrides);
+    const monthlyAmounts = resolveRetirementMonthlyAmounts({
+      goalPlan,
+      holdings,
+      recurringContributions,
+      monthlyPensionPence: settings.monthlyPensionPence,
+    });
     if (birthDate === null || !annualSpendPence) {
-      return { goalPlan, holdings, outlook: null };
+      return { goalPlan, holdings, monthlyAmounts, outlook: null };
     }
     const sources = {
       holdings,
       birthDate,
       today,
       annualSpendPence,
-      monthlySavingsPence: goalPlan.monthlyPence,
+      monthlySavingsPence: monthlyAmounts.savingsPence,
+      monthlyPensionPence: monthlyAmounts.pensionPence,
       growthRatePct: goalPlan.growthRatePct,
     };
-    return { goalPlan, holdings, outlook: calculateOutlook(sources, settings) };
-  }, [goalPlan, allHoldings, settings, today]);
+    const outlook = calculateOutlook(sources, settings);
+    return { goalPlan, holdings, monthlyAmounts, outlook };
+  }, [goalPlan, allHoldings, recurringContributions, settings, today]);
 
-  return { data, isError: goalPlanQuery.isError || holdingsQuery.isError };
+  return {
+    data,
+    isError:
+      goalPlanQuery.isError || holdingsQuery.isError || recurringQuery.isError,
+  };
 }

@@ -12,7 +12,8 @@ export const VOLATILITY_PCT_BY_RISK_PROFILE: Record<RiskProfile, number> = {
 };
 
 export const retirementSettingsShape = {
-  monthlyPensionPence: z.int().nonnegative().default(0),
+  /** Null means the sum of the recurring contributions to pensions. */
+  monthlyPensionPence: z.int().nonnegative().nullable().default(null),
   isInflationIncluded: z.boolean().default(false),
   inflationRatePct: z.number().min(0).max(MAX_INFLATION_RATE_PCT).default(2),
   isStatePensionIncluded: z.boolean().default(false),

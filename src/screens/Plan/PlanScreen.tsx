@@ -11,6 +11,7 @@ import { isGoalDue } from '../../domain/goalPlan';
 import { useSelectedGoalPlan } from '../../hooks/useGoalPlans';
 import { DueGoalCard } from './DueGoalCard';
 import { GoalHoldings } from './GoalHoldings';
+import { MonthlySources } from './MonthlySources';
 import { PlanHeader } from './PlanHeader';
 import { PlanLinks } from './PlanLinks';
 import { SavingsCard } from './SavingsCard';
@@ -39,6 +40,7 @@ export function PlanScreen(): ReactNode {
           ) : (
             <SavingsCard plan={plan} />
           )}
+          {plan.status === 'saving' && <MonthlySources plan={plan} />}
           <PlanLinks goal={plan.goal} />
           <GoalHoldings plan={plan} />
           <Text

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { Figure } from '../../components/Figure/Figure';
 import { Pill } from '../../components/Pill/Pill';
 import { Text } from '../../components/Text/Text';
-import { getYear } from '../../domain/calendarDate';
+import { addMonths } from '../../domain/calendarDate';
 import type { AgeBalances } from '../../domain/retirement';
 import { END_AGE } from '../../domain/retirementYear';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
 import { useStyles } from '../../hooks/useStyles';
+import { formatMonthAndYear } from '../../utils/formatDate';
 import { themedStyles } from './styles';
 
 interface HeadlineProps {
@@ -48,6 +49,8 @@ export function Headline(props: HeadlineProps): ReactNode {
   const { caption, figure } = getHeadlineText(props);
   const isDefaultAge = stopAge === outlook.defaultStopAge;
   const hasAge = !isDefaultAge || earliestStopAge !== null;
+  // The projection counts whole years from today, not from a birthday.
+  const stopDate = addMonths(sources.today, (stopAge - inputs.currentAge) * 12);
   const spending = [
     `Spending ${formatPounds(inputs.annualSpendPence)} a year`,
     inputs.taxRules !== undefined && 'after tax',
@@ -70,7 +73,7 @@ export function Headline(props: HeadlineProps): ReactNode {
             label={
               stopAge === inputs.currentAge
                 ? `at ${stopAge}`
-                : `in ${getYear(sources.birthDate) + stopAge}`
+                : `in ${formatMonthAndYear(stopDate)}`
             }
           />
         )}

@@ -10,11 +10,14 @@ import { Pill } from '../../components/Pill/Pill';
 import { Text } from '../../components/Text/Text';
 import { formatRate } from '../../domain/formatter';
 import { getFallbackStopAge } from '../../domain/retirementInputs';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
+import type {
+  RetirementOutlook,
+  RetirementPlan,
+} from '../../hooks/useRetirementPlan';
 import { useStyles } from '../../hooks/useStyles';
 import { AssumptionSwitches } from './AssumptionSwitches';
 import { FundingOptions } from './FundingOptions';
+import { KeyAssumptions } from './KeyAssumptions';
 import { Overview, type OverviewProps } from './Overview';
 import { ShortfallNotice } from './ShortfallNotice';
 import { themedStyles } from './styles';
@@ -33,14 +36,14 @@ function getUnfundedStopAge(
 }
 
 /** Everything above the table. */
-export function ProjectionHeader(
-  props: Omit<OverviewProps, 'isFunded'>,
-): ReactNode {
+export function ProjectionHeader({
+  plan,
+  ...props
+}: Omit<OverviewProps, 'isFunded'> & { plan: RetirementPlan }): ReactNode {
   const { outlook, projection, stopAge } = props;
   const { inputs, sources } = outlook;
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { formatPounds } = useFormatter();
   const isFunded = projection.rows.every(row => row.shortfallPence === 0);
   const unfundedStopAge = getUnfundedStopAge(outlook, stopAge, isFunded);
 
@@ -51,6 +54,10 @@ export function ProjectionHeader(
         inputs={inputs}
         stopAge={stopAge}
         rows={projection.rows}
+      />
+      <KeyAssumptions
+        plan={plan}
+        hasWorkingYears={stopAge > inputs.currentAge}
       />
       <Heading
         title="Make it realistic"
@@ -81,10 +88,8 @@ export function ProjectionHeader(
         />
       </ListCard>
       <Text variant="caption" color="textSecondary" style={styles.note}>
-        Estimates, not advice. Assumes {formatRate(inputs.growthRatePct)}{' '}
-        growth, and{' '}
-        {formatPounds(inputs.monthlySavingsPence + inputs.monthlyPensionPence)}{' '}
-        a month paid in until you stop.
+        Estimates, not advice. Assumes {formatRate(inputs.growthRatePct)} growth
+        a year.
       </Text>
       <Heading title="Year by year" />
     </View>

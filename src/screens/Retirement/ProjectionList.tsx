@@ -6,7 +6,10 @@ import { CardSegment } from '../../components/Card/CardSegment';
 import { projectRetirement, type RetirementRow } from '../../domain/retirement';
 import { END_AGE } from '../../domain/retirementYear';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import type { RetirementOutlook } from '../../hooks/useRetirementPlan';
+import type {
+  RetirementOutlook,
+  RetirementPlan,
+} from '../../hooks/useRetirementPlan';
 import { useStyles } from '../../hooks/useStyles';
 import { listMilestones } from './milestones';
 import { ProjectionHeader } from './ProjectionHeader';
@@ -18,8 +21,10 @@ type TableItem = 'headings' | RetirementRow;
 const STICKY_INDICES = [0];
 
 export function ProjectionList({
+  plan,
   outlook,
 }: {
+  plan: RetirementPlan;
   outlook: RetirementOutlook;
 }): ReactNode {
   const { inputs } = outlook;
@@ -63,6 +68,7 @@ export function ProjectionList({
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
         <ProjectionHeader
+          plan={plan}
           outlook={outlook}
           stopAge={stopAge}
           projection={projection}

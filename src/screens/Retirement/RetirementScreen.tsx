@@ -14,9 +14,10 @@ import {
 import { MissingInputsForm } from './MissingInputsForm';
 import { ProjectionList } from './ProjectionList';
 
-function RetirementContent({ goalPlan, outlook }: RetirementPlan): ReactNode {
+function RetirementContent(plan: RetirementPlan): ReactNode {
+  const { goalPlan, outlook } = plan;
   if (outlook !== null) {
-    return <ProjectionList outlook={outlook} />;
+    return <ProjectionList plan={plan} outlook={outlook} />;
   }
   if (goalPlan.isReadOnly && !goalPlan.goal.annualSpendPence) {
     return (

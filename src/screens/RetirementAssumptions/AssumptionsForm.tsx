@@ -27,23 +27,21 @@ const TAX_REGION_SEGMENTS = [
   { value: 'scotland', label: 'Scotland' },
 ] as const;
 
-export function AssumptionsForm({
-  goalPlan,
-  holdings,
-}: RetirementPlan): ReactNode {
+export function AssumptionsForm(plan: RetirementPlan): ReactNode {
+  const { goalPlan, holdings, monthlyAmounts } = plan;
   const settings = useSettings();
   const today = useToday();
   const saveAssumptions = useSaveRetirementAssumptions(goalPlan.goal.id);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(assumptionsSchema),
-    defaultValues: createInitialText(goalPlan, settings, today),
+    defaultValues: createInitialText(plan, settings, today),
   });
   const closeSheet = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async values => {
     const { goalAmounts, settingChanges } = splitAssumptions(
       values,
-      goalPlan,
+      plan,
       today,
     );
     await saveAssumptions(goalAmounts, settingChanges);
@@ -70,7 +68,11 @@ export function AssumptionsForm({
             name="monthlySavingsPence"
             isMoney
             label="Into savings each month"
-            hint="The same amount as on Plan."
+            hint={
+              monthlyAmounts.savingsSource === 'recurring'
+                ? 'From the monthly payments on your holdings.'
+                : 'The same amount as on Plan.'
+            }
             onNext={() => setFocus('monthlyPensionPence')}
           />
         </>

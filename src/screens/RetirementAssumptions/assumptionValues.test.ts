@@ -6,16 +6,20 @@ import {
 } from './assumptionValues';
 
 const TODAY = '2027-01-11';
-const GOAL_PLAN = {
-  goal: { annualSpendPence: 30_000_00 },
-  monthlyPence: 647_83,
+const PLAN = {
+  goalPlan: { goal: { annualSpendPence: 30_000_00 } },
+  monthlyAmounts: {
+    savingsPence: 647_83,
+    pensionPence: 500_00,
+    recurringPensionPence: 500_00,
+  },
 };
 
 function submitChanges(changes) {
-  const text = createInitialText(GOAL_PLAN, DEFAULT_SETTINGS, TODAY);
+  const text = createInitialText(PLAN, DEFAULT_SETTINGS, TODAY);
   return splitAssumptions(
     assumptionsSchema.parse({ ...text, ...changes }),
-    GOAL_PLAN,
+    PLAN,
     TODAY,
   );
 }
@@ -28,6 +32,10 @@ test('a changed monthly amount becomes the goal’s chosen amount', () => {
   expect(submitChanges({ monthlySavingsPence: '700' }).goalAmounts).toEqual({
     chosenMonthlyPence: 700_00,
   });
+});
+
+test('a pension amount equal to the recurring contributions is stored as null', () => {
+  expect(submitChanges({}).settingChanges.monthlyPensionPence).toBeNull();
 });
 
 test('the full State Pension is stored as null', () => {

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatMoneyInput } from '../../domain/formatter';
 import type { GoalAmounts } from '../../domain/goal';
-import type { GoalPlan } from '../../domain/goalPlan';
 import {
   createRateSchema,
   moneySchema,
@@ -18,6 +17,7 @@ import {
   DEFAULT_SETTINGS,
   type Settings,
 } from '../../domain/settings/settings';
+import type { RetirementPlan } from '../../hooks/useRetirementPlan';
 
 export const assumptionsSchema = z.object({
   annualSpendPence: positiveMoneySchema,
@@ -31,16 +31,17 @@ export const assumptionsSchema = z.object({
 });
 
 type AssumptionsText = z.input<typeof assumptionsSchema>;
+type PlanAmounts = Pick<RetirementPlan, 'goalPlan' | 'monthlyAmounts'>;
 
 export function createInitialText(
-  goalPlan: GoalPlan,
+  { goalPlan, monthlyAmounts }: PlanAmounts,
   settings: Settings,
   today: CalendarDate,
 ): AssumptionsText {
   return {
     annualSpendPence: formatMoneyInput(goalPlan.goal.annualSpendPence ?? 0),
-    monthlySavingsPence: formatMoneyInput(goalPlan.monthlyPence),
-    monthlyPensionPence: formatMoneyInput(settings.monthlyPensionPence),
+    monthlySavingsPence: formatMoneyInput(monthlyAmounts.savingsPence),
+    monthlyPensionPence: formatMoneyInput(monthlyAmounts.pensionPence),
     inflationRatePct: String(settings.inflationRatePct),
     annualStatePensionPence: formatMoneyInput(
       getAnnualStatePensionPence(settings, today),
@@ -51,12 +52,12 @@ export function createInitialText(
 }
 
 /**
- * An unchanged monthly amount is not written, so it keeps following the goal's
- * required amount. A full State Pension keeps following the tax year's figure.
+ * An amount that equals its default is not stored, so it keeps following the
+ * required amount, the recurring contributions or the full State Pension.
  */
 export function splitAssumptions(
   values: z.output<typeof assumptionsSchema>,
-  goalPlan: GoalPlan,
+  { goalPlan, monthlyAmounts }: PlanAmounts,
   today: CalendarDate,
 ): { goalAmounts: GoalAmounts; settingChanges: Partial<Settings> } {
   const { annualSpendPence, monthlySavingsPence, ...settingValues } = values;
@@ -68,12 +69,14 @@ export function splitAssumptions(
       ...(annualSpendPence !== goalPlan.goal.annualSpendPence && {
         annualSpendPence,
       }),
-      ...(monthlySavingsPence !== goalPlan.monthlyPence && {
+      ...(monthlySavingsPence !== monthlyAmounts.savingsPence && {
         chosenMonthlyPence: monthlySavingsPence,
       }),
     },
     settingChanges: {
       ...settingValues,
+      ...(values.monthlyPensionPence ===
+        monthlyAmounts.recurringPensionPence && { monthlyPensionPence: null }),
       ...(isFullStatePension && { annualStatePensionPence: null }),
     },
   };
