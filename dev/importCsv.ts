@@ -1,14 +1,15 @@
 import { readStoredRecords } from '../src/db/csvQueries';
 import { listGoals } from '../src/db/goalRepository';
 import { toCalendarDate } from '../src/domain/calendarDate';
-import { planSeries, type SeriesPlan } from '../src/domain/import/importPlan';
 import {
-  type StoredRecords,
-  suggestAssignments,
-} from '../src/domain/import/importTarget';
+  planSuggestionsInSlices,
+  type SeriesPlan,
+} from '../src/domain/import/importPlan';
+import type { StoredRecords } from '../src/domain/import/importTarget';
 import { parseImportFile } from '../src/domain/import/parseImportFile';
 import { importBalances } from '../src/operations/importBalances';
 import type { OperationContext, Undoable } from '../src/operations/operation';
+import { runToCompletion } from '../src/utils/slicedComputation';
 
 /** Plans `content` with every suggestion accepted, as the review does. */
 export async function planCsv(
@@ -21,8 +22,8 @@ export async function planCsv(
     throw new Error(`expected a readable file, received "${result.message}"`);
   }
   const records = await context.database.read(readStoredRecords);
-  const plans = suggestAssignments(result.file.series, records).map(
-    assignment => planSeries(assignment, records),
+  const plans = runToCompletion(
+    planSuggestionsInSlices(result.file.series, records),
   );
   return { plans, records };
 }

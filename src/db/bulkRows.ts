@@ -7,6 +7,7 @@
 import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { ProgressReporter } from '../utils/progress';
 import type { Executor } from './database';
 
 type Row<Table extends SQLiteTable> = Table['$inferSelect'];
@@ -72,6 +73,7 @@ async function writeRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Row<Table>[],
   conflictClause: string,
+  reportProgress?: ProgressReporter,
 ): Promise<void> {
   const keys = Object.keys(getTableColumns(table));
   const columnNames = sql.raw(listColumnNames(table).join());
@@ -83,8 +85,9 @@ async function writeRows<Table extends SQLiteTable>(
     // Without `WHERE`, SQLite parses the `ON` of `ON CONFLICT` as a join.
     await executor.run(sql`
       INSERT INTO ${table} (${columnNames})
-      SELECT ${values} FROM json_each(${JSON.stringify(page)})
+      SELECT ${values} FROM jsonb_each(${JSON.stringify(page)})
       WHERE true ${sql.raw(conflictClause)}`);
+    await reportProgress?.((offset + page.length) / rows.length);
   }
 }
 
@@ -102,6 +105,7 @@ export function upsertRows<Table extends SQLiteTable>(
   executor: Executor,
   table: Table,
   rows: readonly Row<Table>[],
+  reportProgress?: ProgressReporter,
 ): Promise<void> {
   const assignments = listColumnNames(table).map(
     name => `${name} = excluded.${name}`,
@@ -111,5 +115,6 @@ export function upsertRows<Table extends SQLiteTable>(
     table,
     rows,
     `ON CONFLICT DO UPDATE SET ${assignments.join()}`,
+    reportProgress,
   );
 }

@@ -200,7 +200,7 @@ export async function addToSnapshotTotals(
   await executor.run(sql`
     WITH steps AS MATERIALIZED (
       SELECT value ->> 0 AS date, sum(value ->> 1) AS pence
-      FROM json_each(${JSON.stringify(steps)}) GROUP BY 1
+      FROM jsonb_each(${JSON.stringify(steps)}) GROUP BY 1
     ), intervals AS MATERIALIZED (
       SELECT date AS start_date,
         lead(date, 1, '9999') OVER (ORDER BY date) AS end_date,

@@ -28,9 +28,13 @@ test.each([
   },
 );
 
-test.each(['2027-02-29', '2027-13-01', '11/01/2027', ''])(
-  'isCalendarDate rejects %j',
-  text => {
-    expect(isCalendarDate(text)).toBe(false);
-  },
-);
+test.each([
+  '2027-02-29',
+  '2027-04-31',
+  '2027-01-00',
+  '2027-13-01',
+  '11/01/2027',
+  '',
+])('isCalendarDate rejects %j', text => {
+  expect(isCalendarDate(text)).toBe(false);
+});

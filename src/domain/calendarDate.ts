@@ -14,7 +14,8 @@ export type CalendarDate = string;
 export type IsoInstant = string;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const CALENDAR_DATE_PATTERN =
+  /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 /** Returns the date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | IsoInstant): CalendarDate {
@@ -26,10 +27,12 @@ export function toLocalDate(date: CalendarDate, hour = 12): Date {
   return dayjs(date).hour(hour).toDate();
 }
 
+/** Every month has 28 days, so most dates skip the slow check by dayjs. */
 export function isCalendarDate(text: string): boolean {
+  const day = Number(text.slice(8));
   return (
     CALENDAR_DATE_PATTERN.test(text) &&
-    dayjs.utc(text).format(CALENDAR_DATE_FORMAT) === text
+    (day <= 28 || dayjs.utc(text).date() === day)
   );
 }
 

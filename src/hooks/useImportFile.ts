@@ -2,16 +2,20 @@ import { useState } from 'react';
 
 import { readStoredRecords } from '../db/csvQueries';
 import type { DateOrder } from '../domain/import/dateCell';
+import {
+  planSuggestionsInSlices,
+  type SeriesPlan,
+} from '../domain/import/importPlan';
 import type { StoredRecords } from '../domain/import/importTarget';
 import {
   type ImportedFile,
-  parseImportFile,
+  parseImportFileInSlices,
 } from '../domain/import/parseImportFile';
 import {
   MAX_IMPORT_BYTE_COUNT,
   REFUSAL_MESSAGES,
 } from '../domain/import/refusal';
-import { yieldToEventLoop } from '../utils/progress';
+import { runInSlices } from '../utils/slicedComputation';
 import { useDatabase } from './useDatabase';
 import { useHaptics } from './useHaptics';
 import { useServices } from './useServices';
@@ -27,6 +31,7 @@ export interface LoadedImport {
   source: ImportSource;
   file: ImportedFile;
   records: StoredRecords;
+  suggestedPlans: SeriesPlan[];
 }
 
 interface ImportFileState {
@@ -61,15 +66,21 @@ export function useImportFile(): ImportFile {
   }
 
   async function loadSource(source: ImportSource): Promise<void> {
-    const result = parseImportFile(source.bytes, {
-      today,
-      defaultDateOrder: source.dateOrder,
-    });
+    const result = await runInSlices(
+      parseImportFileInSlices(source.bytes, {
+        today,
+        defaultDateOrder: source.dateOrder,
+      }),
+    );
     if (!result.ok) {
       return refuseFile(result.message);
     }
     const records = await database.read(readStoredRecords);
-    const loadedImport = { source, file: result.file, records };
+    const { file } = result;
+    const suggestedPlans = await runInSlices(
+      planSuggestionsInSlices(file.series, records),
+    );
+    const loadedImport = { source, file, records, suggestedPlans };
     setState({ ...IDLE_STATE, loadedImport });
   }
 
@@ -81,7 +92,6 @@ export function useImportFile(): ImportFile {
       refuseFile(REFUSAL_MESSAGES.tooLarge);
     } else if (picked.status === 'picked') {
       setState({ ...IDLE_STATE, isReading: true });
-      await yieldToEventLoop();
       const { name, bytes } = picked;
       await loadSource({ name, bytes, dateOrder: 'dayFirst' });
     }

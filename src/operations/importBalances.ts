@@ -11,6 +11,7 @@ import { suggestWrapper } from '../domain/import/suggestCategory';
 import { addValuation } from '../domain/ledger/addEntries';
 import {
   createProgressReporter,
+  createStageReporter,
   type ProgressListener,
 } from '../utils/progress';
 import { applyClosure, applyNewHolding } from './ledger/applyHoldings';
@@ -26,7 +27,7 @@ export interface ImportBalancesInput {
 }
 
 /** The remainder of the progress bar is `writeLedger` saving the rows. */
-const APPLY_PROGRESS_FRACTION = 0.7;
+const APPLY_PROGRESS_FRACTION = 0.3;
 
 async function loadMatchedEntries(
   session: LedgerSession,
@@ -95,16 +96,20 @@ export function importBalances(
   { assignments, goalId, onProgress }: ImportBalancesInput,
 ): Promise<Undoable> {
   const reportProgress = createProgressReporter(onProgress);
-  return writeLedger(context, async session => {
-    const records = {
-      entriesByHoldingId: await loadMatchedEntries(session, assignments),
-      snapshotsByDate: await readSnapshotTotals(session.executor),
-    };
-    for (const [index, assignment] of assignments.entries()) {
-      await applyPlan(session, planSeries(assignment, records), goalId);
-      await reportProgress(
-        (APPLY_PROGRESS_FRACTION * (index + 1)) / assignments.length,
-      );
-    }
-  });
+  return writeLedger(
+    context,
+    async session => {
+      const records = {
+        entriesByHoldingId: await loadMatchedEntries(session, assignments),
+        snapshotsByDate: await readSnapshotTotals(session.executor),
+      };
+      for (const [index, assignment] of assignments.entries()) {
+        await applyPlan(session, planSeries(assignment, records), goalId);
+        await reportProgress(
+          (APPLY_PROGRESS_FRACTION * (index + 1)) / assignments.length,
+        );
+      }
+    },
+    createStageReporter(reportProgress, APPLY_PROGRESS_FRACTION, 1),
+  );
 }

@@ -26,3 +26,13 @@ export function createProgressReporter(
     }
   };
 }
+
+/** Maps one stage's progress onto its range of the whole task's progress. */
+export function createStageReporter(
+  reportProgress: ProgressReporter,
+  startFraction: number,
+  endFraction: number,
+): ProgressReporter {
+  return fraction =>
+    reportProgress(startFraction + fraction * (endFraction - startFraction));
+}

@@ -12,7 +12,8 @@ const DATABASE_KEY = 'database';
 const TRANSACTION_START_PATTERN = /^\s*begin\b/i;
 const TRANSACTION_END_PATTERN = /^\s*(commit|rollback(?! to))\b/i;
 const PRAGMA_ASSIGNMENT_PATTERN = /^\s*pragma\s+\w+\s*=/i;
-const SELECT_PATTERN = /^\s*select\b/i;
+// The app runs a `WITH` statement that writes only inside a transaction.
+const SELECT_PATTERN = /^\s*(select|with)\b/i;
 
 export interface SqlJsDriver extends SqlDriver {
   /** Runs `callback` in memory, then saves the database once. */

@@ -23,6 +23,14 @@ const COMMA_DECIMAL_PATTERN =
 const POINT_EVIDENCE_PATTERN = /\d\.(\d{1,2}|\d{4,})\)?$|,\d{3}[.,]\d/;
 const COMMA_EVIDENCE_PATTERN = /\d,\d{1,2}\)?( ?£)?$|\.\d{3}[.,]\d/;
 
+/** Returns the few of `texts` that decide `detectDecimalSeparator`'s result. */
+export function findSeparatorEvidence(texts: string[]): string[] {
+  const distinctTexts = [...new Set(texts)];
+  return [POINT_EVIDENCE_PATTERN, COMMA_EVIDENCE_PATTERN].flatMap(
+    pattern => distinctTexts.find(text => pattern.test(text)) ?? [],
+  );
+}
+
 export function detectDecimalSeparator(texts: string[]): DecimalSeparator {
   const hasPoint = texts.some(text => POINT_EVIDENCE_PATTERN.test(text));
   const hasComma = texts.some(text => COMMA_EVIDENCE_PATTERN.test(text));

@@ -1,3 +1,7 @@
+import {
+  mapInSlices,
+  type SlicedComputation,
+} from '../../utils/slicedComputation';
 import type { CalendarDate } from '../calendarDate';
 import { isAmountLike } from './amountCell';
 import type { Cell, UnreadableCell } from './cell';
@@ -18,11 +22,11 @@ export interface DateReadings {
   isDateOrderAmbiguous: boolean;
 }
 
-export function readDates(
+export function* readDates(
   dateCells: Cell[],
   allowsNumbers: boolean,
   { today, defaultDateOrder = 'dayFirst' }: DateOptions,
-): DateReadings {
+): SlicedComputation<DateReadings> {
   // One row per value repeats each date, so each text is parsed once.
   const distinctCells = [
     ...new Map(dateCells.map(cell => [cell.text, cell])).values(),
@@ -31,10 +35,11 @@ export function readDates(
   const isDateOrderAmbiguous = detectedOrder === 'ambiguous';
   const order = isDateOrderAmbiguous ? defaultDateOrder : detectedOrder;
   const datesByText = new Map(
-    distinctCells.map(({ text }) => [
-      text,
-      parseDateCell(text, { order, today, allowsNumbers }),
-    ]),
+    yield* mapInSlices(
+      distinctCells,
+      ({ text }) =>
+        [text, parseDateCell(text, { order, today, allowsNumbers })] as const,
+    ),
   );
 
   const datesByCell = new Map<Cell, CalendarDate>();
@@ -56,6 +61,9 @@ export function listUnreadableDates(
   seriesCells: SeriesCells[],
   { invalidCells }: DateReadings,
 ): UnreadableCell[] {
+  if (invalidCells.size === 0) {
+    return [];
+  }
   const unreadableCells = new Set<UnreadableCell>();
   for (const { nameCell, valueCells } of seriesCells) {
     for (const cell of isSummaryLabel(nameCell.text) ? [] : valueCells) {

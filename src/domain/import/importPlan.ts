@@ -1,3 +1,7 @@
+import {
+  mapInSlices,
+  type SlicedComputation,
+} from '../../utils/slicedComputation';
 import type { CalendarDate } from '../calendarDate';
 import type { GoalType } from '../goal';
 import type { HistoryPoint } from '../history';
@@ -5,10 +9,11 @@ import { type Category, toNetWorthPence } from '../holding';
 import { isGoalInclusionAmbiguous } from '../holdingRules';
 import { countOnOrBefore } from '../ledger/ledger';
 import type { UnreadableCell } from './cell';
-import type {
-  ImportTarget,
-  SeriesAssignment,
-  StoredRecords,
+import {
+  type ImportTarget,
+  type SeriesAssignment,
+  type StoredRecords,
+  suggestAssignments,
 } from './importTarget';
 import { CLOSED_MARKER } from './labels';
 import { mergeReadings } from './mergeReadings';
@@ -69,8 +74,7 @@ export function findDateAfterSeries(
 function splitClosure(
   valuations: Reading[],
 ): Pick<SeriesPlan, 'valuations' | 'closingDate'> {
-  const openCount =
-    valuations.map(({ cell }) => isClosedMarker(cell)).lastIndexOf(false) + 1;
+  const openCount = valuations.map(isClosedMarker).lastIndexOf(false) + 1;
   return {
     valuations: valuations.slice(0, openCount),
     closingDate: valuations[openCount]?.date ?? null,
@@ -113,6 +117,16 @@ export function planSeries(
       valuePence: toNetWorthPence(category, valuePence),
     })),
   };
+}
+
+export function* planSuggestionsInSlices(
+  seriesList: ImportedSeries[],
+  records: StoredRecords,
+): SlicedComputation<SeriesPlan[]> {
+  return yield* mapInSlices(
+    suggestAssignments(seriesList, records),
+    assignment => planSeries(assignment, records),
+  );
 }
 
 /** True for a new holding whose `countsTowardGoal` has no safe default. */

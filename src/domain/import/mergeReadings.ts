@@ -75,10 +75,11 @@ function findConflict(cursor: Cursor, reading: Reading): CellError | null {
  */
 function isRedundant(
   cursor: Cursor,
-  { date, valuePence, cell }: Reading,
+  reading: Reading,
   isLastReading: boolean,
   hasSnapshot: boolean,
 ): boolean {
+  const { date, valuePence } = reading;
   if (cursor.valuedOn === '' || valuePence !== cursor.mergedPence) {
     return false;
   }
@@ -86,7 +87,7 @@ function isRedundant(
   return (
     cursor.isClosed ||
     cursor.valuedOn === date ||
-    (isValuedThisMonth && !isLastReading && !isClosedMarker(cell)) ||
+    (isValuedThisMonth && !isLastReading && !isClosedMarker(reading)) ||
     (hasSnapshot && cursor.entryIndex > 0 && valuePence === cursor.storedPence)
   );
 }

@@ -1,5 +1,5 @@
 import { formatCellPosition } from './cell';
-import { parseImportFile } from './parseImportFile';
+import { parseImportFile, parseImportFileInSlices } from './parseImportFile';
 import { previewBalances } from './previewBalances';
 
 const TODAY = '2027-01-11';
@@ -223,4 +223,14 @@ describe('refusals', () => {
       message: expect.stringMatching(expectedMessage),
     });
   });
+});
+
+test('parseImportFileInSlices can pause at every row of a long file', () => {
+  const csv = `Date,Holiday pot\n${'2025-03-31,1250.75\n'.repeat(500)}`;
+
+  const pauses = [
+    ...parseImportFileInSlices(Buffer.from(csv), { today: TODAY }),
+  ];
+
+  expect(pauses.length).toBeGreaterThanOrEqual(500);
 });

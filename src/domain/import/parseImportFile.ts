@@ -1,7 +1,17 @@
 import { decodeText } from '../../utils/decodeText';
+import {
+  mapInSlices,
+  runToCompletion,
+  type SlicedComputation,
+} from '../../utils/slicedComputation';
 import { unescapeFormula } from '../csvText';
 import { MAX_NAME_LENGTH } from '../limits';
-import { detectDecimalSeparator, isAmountLike } from './amountCell';
+import {
+  type DecimalSeparator,
+  detectDecimalSeparator,
+  findSeparatorEvidence,
+  isAmountLike,
+} from './amountCell';
 import { compareCellPositions, getCell, type UnreadableCell } from './cell';
 import {
   type DateOptions,
@@ -69,21 +79,29 @@ function readText(bytes: Uint8Array): string {
   return text;
 }
 
-function readSeries(
+function* detectSeparator(
+  seriesCells: SeriesCells[],
+): SlicedComputation<DecimalSeparator> {
+  const evidence = yield* mapInSlices(
+    seriesCells.filter(({ nameCell }) => !isSummaryLabel(nameCell.text)),
+    ({ valueCells }) =>
+      findSeparatorEvidence(valueCells.map(({ text }) => text)),
+  );
+  return detectDecimalSeparator(evidence.flat());
+}
+
+function* readSeries(
   seriesCells: SeriesCells[],
   { datesByCell }: DateReadings,
-): Omit<ImportedFile, 'isDateOrderAmbiguous'> {
-  const separator = detectDecimalSeparator(
-    seriesCells
-      .filter(({ nameCell }) => !isSummaryLabel(nameCell.text))
-      .flatMap(({ valueCells }) => valueCells.map(({ text }) => text)),
-  );
+): SlicedComputation<Omit<ImportedFile, 'isDateOrderAmbiguous'>> {
+  const separator = yield* detectSeparator(seriesCells);
   const generateLabel = createLabelGenerator();
   const series: ImportedSeries[] = [];
   const ignoredLabels: string[] = [];
   const unreadableLists: UnreadableCell[][] = [];
 
   for (const { nameCell, valueCells } of seriesCells) {
+    yield;
     const name = normaliseName(unescapeFormula(nameCell.text));
     const isSummary = isSummaryLabel(name);
     const list = readValueCells(valueCells, datesByCell, separator);
@@ -109,17 +127,20 @@ function readSeries(
   return { series, ignoredLabels, unreadableCells: unreadableLists.flat() };
 }
 
-function readFile(bytes: Uint8Array, options: DateOptions): ImportedFile {
+function* readFile(
+  bytes: Uint8Array,
+  options: DateOptions,
+): SlicedComputation<ImportedFile> {
   const table = readTable(readText(bytes));
   const layout = detectLayout(table);
-  const cells = collectCells(table.rows, layout);
+  const cells = yield* collectCells(table.rows, layout);
   const hasDateHeading =
     layout.type !== 'datesAcross' &&
     isDateHeading(
       getCell(table.rows, layout.headerRowIndex, layout.dateColumnIndex).text,
     );
-  const dates = readDates(cells.dateCells, hasDateHeading, options);
-  const contents = readSeries(cells.series, dates);
+  const dates = yield* readDates(cells.dateCells, hasDateHeading, options);
+  const contents = yield* readSeries(cells.series, dates);
   const unreadableCells = [
     cells.unreadableCells,
     listUnreadableDates(cells.series, dates),
@@ -147,16 +168,23 @@ function readFile(bytes: Uint8Array, options: DateOptions): ImportedFile {
 }
 
 /** Reads a CSV file of past balances in any of the three layouts. */
-export function parseImportFile(
+export function* parseImportFileInSlices(
   bytes: Uint8Array,
   options: DateOptions,
-): ImportFileResult {
+): SlicedComputation<ImportFileResult> {
   try {
-    return { ok: true, file: readFile(bytes, options) };
+    return { ok: true, file: yield* readFile(bytes, options) };
   } catch (error) {
     if (error instanceof ImportRefusal) {
       return { ok: false, message: error.message };
     }
     throw error;
   }
+}
+
+export function parseImportFile(
+  bytes: Uint8Array,
+  options: DateOptions,
+): ImportFileResult {
+  return runToCompletion(parseImportFileInSlices(bytes, options));
 }

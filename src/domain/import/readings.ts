@@ -29,8 +29,12 @@ export function markUnreadable(
   return { text, rowIndex, columnIndex, error };
 }
 
-export function isClosedMarker({ text }: Cell): boolean {
+function isClosedText(text: string): boolean {
   return text.toLowerCase() === CLOSED_MARKER;
+}
+
+export function isClosedMarker({ valuePence, cell }: Reading): boolean {
+  return valuePence === 0 && isClosedText(cell.text);
 }
 
 /** Keeps one of several equal readings on a date, and none of unequal ones. */
@@ -67,19 +71,32 @@ export function readValueCells(
   const unreadableCells: UnreadableCell[] = [];
   // Without amounts, "closed" is a word in a status or notes column.
   const hasAmounts = valueCells.some(({ text }) => isAmountLike(text));
+  let isAscending = true;
+  let previousDate = '';
+  // A daily series repeats most amounts, and parsing one is the main cost.
+  let previousText = '';
+  let amount: number | CellError = 'notAmount';
   for (const cell of valueCells) {
     const date = datesByCell.get(cell.dateCell);
     if (date === undefined) {
       continue;
     }
-    const amount = parseAmountCell(cell.text, separator);
+    isAscending &&= date > previousDate;
+    previousDate = date;
+    if (cell.text !== previousText) {
+      amount = parseAmountCell(cell.text, separator);
+      previousText = cell.text;
+    }
     if (typeof amount === 'number') {
       readings.push({ date, valuePence: amount, cell });
-    } else if (hasAmounts && isClosedMarker(cell)) {
+    } else if (hasAmounts && isClosedText(cell.text)) {
       readings.push({ date, valuePence: 0, cell });
     } else {
       unreadableCells.push(markUnreadable(cell, amount));
     }
+  }
+  if (isAscending) {
+    return { readings, unreadableCells };
   }
   const distinct = removeDuplicates(
     readings.sort(
@@ -107,6 +124,9 @@ export function isMostlyNegative(readings: Reading[]): boolean {
  * credit have no such balance, so those cells become unreadable.
  */
 export function toBalances(list: ReadingList, category: Category): ReadingList {
+  if (list.readings.every(({ valuePence }) => valuePence >= 0)) {
+    return { readings: list.readings, unreadableCells: list.unreadableCells };
+  }
   const isDebt = isLiability(category);
   const expectedSign = isDebt && isMostlyNegative(list.readings) ? -1 : 1;
   const acceptsAnySign = isDebt && category !== 'credit_card';

@@ -1,3 +1,7 @@
+import {
+  mapInSlices,
+  type SlicedComputation,
+} from '../../utils/slicedComputation';
 import { isAmountLike } from './amountCell';
 import { type Cell, formatColumn, getCell, type UnreadableCell } from './cell';
 import { isDateLike } from './dateCell';
@@ -102,10 +106,10 @@ function listDateColumnCells(body: Body, columnIndex: number): Cell[] {
   });
 }
 
-function collectDatesDown(
+function* collectDatesDown(
   body: Body,
   { dateColumnIndex }: LayoutOfType<'datesDown'>,
-): LayoutCells {
+): SlicedComputation<LayoutCells> {
   assertHoldingCountInRange(
     body.headings.filter(({ columnIndex }) => columnIndex !== dateColumnIndex),
   );
@@ -115,28 +119,37 @@ function collectDatesDown(
     valueCells: [],
   }));
   for (const dateCell of dates.dateCells) {
-    for (const cell of listFilledCells(body.rows, dateCell.rowIndex)) {
-      columns[cell.columnIndex]?.valueCells.push(toValueCell(cell, dateCell));
-    }
+    yield;
+    const { rowIndex } = dateCell;
+    body.rows[rowIndex]?.forEach((rawText, columnIndex) => {
+      const text = rawText.trim();
+      if (text !== '') {
+        const cell = { text, rowIndex, columnIndex, dateCell };
+        columns[columnIndex]?.valueCells.push(cell);
+      }
+    });
   }
   const series = columns.filter((_, index) => index !== dateColumnIndex);
   return { ...dates, series };
 }
 
-function collectDatesAcross(
+function* collectDatesAcross(
   body: Body,
   { nameColumnIndex }: LayoutOfType<'datesAcross'>,
-): LayoutCells {
+): SlicedComputation<LayoutCells> {
   const nameCells = body.rowIndexes.map(rowIndex =>
     getCell(body.rows, rowIndex, nameColumnIndex),
   );
   assertHoldingCountInRange(nameCells);
-  const amountColumnIndexes = new Set(
-    body.rowIndexes
-      .flatMap(rowIndex => listFilledCells(body.rows, rowIndex))
-      .filter(({ text }) => isAmountLike(text))
-      .map(({ columnIndex }) => columnIndex),
-  );
+  const amountColumnIndexes = new Set<number>();
+  for (const rowIndex of body.rowIndexes) {
+    yield;
+    for (const { text, columnIndex } of listFilledCells(body.rows, rowIndex)) {
+      if (!amountColumnIndexes.has(columnIndex) && isAmountLike(text)) {
+        amountColumnIndexes.add(columnIndex);
+      }
+    }
+  }
   const isTextColumn = ({ text, columnIndex }: Cell): boolean =>
     text !== '' && !amountColumnIndexes.has(columnIndex) && !isDateLike(text);
   const headings = body.headings.filter(
@@ -149,7 +162,7 @@ function collectDatesAcross(
     dateCells.map(cell => [cell.columnIndex, cell]),
   );
 
-  const series = nameCells.map(nameCell => {
+  const series = yield* mapInSlices(nameCells, nameCell => {
     const valueCells = listFilledCells(body.rows, nameCell.rowIndex).flatMap(
       cell => {
         const dateCell = dateCellsByColumn.get(cell.columnIndex);
@@ -169,15 +182,16 @@ function collectDatesAcross(
   };
 }
 
-function collectRowPerValue(
+function* collectRowPerValue(
   body: Body,
   layout: LayoutOfType<'rowPerValue'>,
-): LayoutCells {
+): SlicedComputation<LayoutCells> {
   const { dateColumnIndex, nameColumnIndex, valueColumnIndex } = layout;
   const dates = splitDateCells(listDateColumnCells(body, dateColumnIndex));
   const seriesByKey = new Map<string, SeriesCells>();
   const keysByText = new Map<string, string>();
   for (const dateCell of dates.dateCells) {
+    yield;
     const nameCell = getCell(body.rows, dateCell.rowIndex, nameColumnIndex);
     const key = keysByText.get(nameCell.text) ?? toLabelKey(nameCell.text);
     keysByText.set(nameCell.text, key);
@@ -205,7 +219,10 @@ function collectRowPerValue(
   };
 }
 
-function collectLayoutCells(body: Body, layout: Layout): LayoutCells {
+function collectLayoutCells(
+  body: Body,
+  layout: Layout,
+): SlicedComputation<LayoutCells> {
   switch (layout.type) {
     case 'datesDown':
       return collectDatesDown(body, layout);
@@ -217,7 +234,10 @@ function collectLayoutCells(body: Body, layout: Layout): LayoutCells {
 }
 
 /** Groups the cells below the header by holding name, whatever the layout. */
-export function collectCells(rows: string[][], layout: Layout): TableCells {
+export function* collectCells(
+  rows: string[][],
+  layout: Layout,
+): SlicedComputation<TableCells> {
   const { headerRowIndex } = layout;
   const headings = (rows[headerRowIndex] ?? []).map((_, columnIndex) =>
     getCell(rows, headerRowIndex, columnIndex),
@@ -240,7 +260,7 @@ export function collectCells(rows: string[][], layout: Layout): TableCells {
     }
   }
   const body = { rows, headings, rowIndexes };
-  const cells = collectLayoutCells(body, layout);
+  const cells = yield* collectLayoutCells(body, layout);
   const series = cells.series.filter(({ valueCells }) => valueCells.length > 0);
   return { ...cells, series, unreadableCells };
 }

@@ -25,6 +25,7 @@ import {
   type ShareChanges,
 } from '../../domain/ledger/snapshotShares';
 import { MAX_BALANCE_PENCE } from '../../domain/limits';
+import type { ProgressReporter } from '../../utils/progress';
 import {
   BEFORE_ALL_DATES,
   type LedgerSession,
@@ -201,6 +202,7 @@ async function calculateRepricingChanges(
 /** Throws a `LedgerError` if any holding's entries are inconsistent. */
 export async function calculateSessionChanges(
   session: LedgerSession,
+  reportProgress: ProgressReporter,
 ): Promise<LedgerChanges[]> {
   const { executor, ledgers, repricings, today } = session;
   const lastDate = (await findLastSnapshotTotal(executor))?.date ?? today;
@@ -213,8 +215,9 @@ export async function calculateSessionChanges(
       changes.push(await calculateRepricingChanges(session, repricing));
     }
   }
-  for (const ledger of ledgers.values()) {
+  for (const [index, ledger] of [...ledgers.values()].entries()) {
     changes.push(await calculateLedgerChanges(session, ledger, lastDate));
+    await reportProgress((index + 1) / ledgers.size);
   }
   return changes;
 }

@@ -11,6 +11,11 @@ import {
   deleteUnusedBackfilledSnapshots,
   ensureSnapshots,
 } from '../../db/snapshotRepository';
+import {
+  createProgressReporter,
+  createStageReporter,
+  type ProgressReporter,
+} from '../../utils/progress';
 import type { OperationContext, Undoable } from '../operation';
 import {
   createLedgerSession,
@@ -33,9 +38,15 @@ async function deleteRemovedHoldings(session: LedgerSession): Promise<void> {
   await deleteHoldings(session.executor, holdingIds);
 }
 
-async function saveSession(session: LedgerSession): Promise<void> {
+async function saveSession(
+  session: LedgerSession,
+  reportProgress: ProgressReporter,
+): Promise<void> {
   const { executor, today } = session;
-  const changes = await calculateSessionChanges(session);
+  const changes = await calculateSessionChanges(
+    session,
+    createStageReporter(reportProgress, 0, 0.3),
+  );
   const collectRows = <Key extends keyof LedgerChanges>(
     key: Key,
   ): LedgerChanges[Key][number][] =>
@@ -45,10 +56,20 @@ async function saveSession(session: LedgerSession): Promise<void> {
   const savedShares = collectRows('savedShares');
   await upsertRows(executor, holdings, collectRows('savedHoldings'));
   await deleteEntries(executor, collectRows('deletedEntryIds'));
-  await upsertRows(executor, entries, savedEntries);
+  await upsertRows(
+    executor,
+    entries,
+    savedEntries,
+    createStageReporter(reportProgress, 0.3, 0.8),
+  );
   await deleteRemovedHoldings(session);
   await deleteShares(executor, collectRows('deletedShares'));
-  await upsertRows(executor, snapshotShares, savedShares);
+  await upsertRows(
+    executor,
+    snapshotShares,
+    savedShares,
+    createStageReporter(reportProgress, 0.8, 0.95),
+  );
   const usedDates = [...savedEntries, ...savedShares].map(row => row.date);
   await ensureSnapshots(executor, today, usedDates);
   await addToSnapshotTotals(executor, collectRows('totalSteps'));
@@ -66,6 +87,7 @@ async function saveSession(session: LedgerSession): Promise<void> {
 export function writeLedger(
   context: OperationContext,
   applyChanges: (session: LedgerSession) => Promise<unknown>,
+  reportSaveProgress = createProgressReporter(),
 ): Promise<Undoable> {
   return context.database.transaction(async executor => {
     const undoSteps: UndoStep[] = [];
@@ -73,7 +95,7 @@ export function writeLedger(
       undoSteps.unshift(step),
     );
     await applyChanges(session);
-    await saveSession(session);
+    await saveSession(session, reportSaveProgress);
 
     const ledgerUndos = [...session.ledgers.values()].map(createLedgerUndo);
     return {

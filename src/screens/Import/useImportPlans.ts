@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { planSeries, type SeriesPlan } from '../../domain/import/importPlan';
-import {
-  type ImportTarget,
-  suggestAssignments,
-} from '../../domain/import/importTarget';
+import type { ImportTarget } from '../../domain/import/importTarget';
 import type { LoadedImport } from '../../hooks/useImportFile';
 
 interface ImportPlans {
@@ -14,16 +11,12 @@ interface ImportPlans {
 }
 
 /** Starts from the suggested targets, and replans only the edited series. */
-export function useImportPlans({ file, records }: LoadedImport): ImportPlans {
+export function useImportPlans({
+  records,
+  suggestedPlans,
+}: LoadedImport): ImportPlans {
   const [editedTargets, setEditedTargets] = useState(
     new Map<string, ImportTarget>(),
-  );
-  const suggestedPlans = useMemo(
-    () =>
-      suggestAssignments(file.series, records).map(assignment =>
-        planSeries(assignment, records),
-      ),
-    [file, records],
   );
   const plans = useMemo(
     () =>
