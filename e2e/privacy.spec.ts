@@ -57,8 +57,8 @@ test('a whole journey requests only the app’s files and prices', async ({
   await getTextbox(page, 'Quantity').fill('12,000');
   await getButton(page, 'Add holding').click();
   await getButton(page, /^Vodafone,/).waitFor();
-  await page.getByLabel('Plan', { exact: true }).click();
-  await page.getByLabel('Allowances', { exact: true }).click();
+  await page.getByRole('tab', { name: 'Plan' }).click();
+  await page.getByRole('tab', { name: 'Allowances' }).click();
 
   const csvDownload = page.waitForEvent('download');
   await openSettingsRow(page, 'Export CSV');

@@ -8,7 +8,7 @@ import { pressButton } from './goalSteps';
 export const PASSPHRASE = 'correct horse battery staple';
 
 export async function openSettings(page: Page) {
-  await page.getByLabel('Settings', { exact: true }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByText('Privacy mode').waitFor();
 }
 
