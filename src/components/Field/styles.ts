@@ -16,7 +16,12 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   // With `wideInput`, a trailing button that needs more room wraps below.
-  wrappingBox: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  wrappingBox: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: 6,
+  },
   focusedBox: { borderColor: colors.textPrimary },
   invalidBox: { borderColor: colors.negative },
   input: {
