@@ -57,6 +57,16 @@ test('a name does not override the wrapper that the user picked', async () => {
   expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
 });
 
+test('editing an ISA offers "Paid in since 6 April"', async () => {
+  await renderHoldingDetail([{ wrapper: 'isa' }]);
+  await chooseMenuAction('Edit holding');
+
+  await fillFields({ 'Paid in since 6 April': '4k' });
+  await submitForm();
+
+  await expectLabel(/^Paid in since 6 April, .*£4,000$/);
+});
+
 test('a property is not saved until the goal question is answered', async () => {
   await renderHoldingForm('Property');
 

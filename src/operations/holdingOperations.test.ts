@@ -72,6 +72,27 @@ describe('updateHolding', () => {
     ]);
   });
 
+  test('a balance corrected on the first day is not growth', async () => {
+    const cashId = await ledger.addCash(62_500_00);
+
+    await ledger.updateHolding(cashId, { balancePence: 6_250_00 });
+
+    expect(await ledger.getChanges(cashId)).toEqual([['added', 6_250_00]]);
+  });
+
+  test('"Paid in since 6 April" is recorded for the allowance only', async () => {
+    await ledger.updateHolding(holdingId, {
+      wrapper: 'isa',
+      taxYearContributionPence: 4_000_00,
+    });
+
+    expect(await ledger.getEntry(holdingId, 'contribution')).toMatchObject({
+      amountPence: 4_000_00,
+      changePence: 0,
+      isAllowanceOnly: true,
+    });
+  });
+
   test('a new quantity is added or removed, never growth', async () => {
     const sharesId = await ledger.addShares('100');
 

@@ -90,25 +90,34 @@ export function reopenPeriod(context: LedgerContext, ledger: Ledger): void {
   });
 }
 
+/** Drops today's opening if it is the period's only entry, and says if it did. */
+function dropTodaysOpening(context: LedgerContext, ledger: Ledger): boolean {
+  const [opening, ...laterEntries] = listOpenPeriodEntries(ledger.entries);
+  const isDroppable =
+    opening?.type === 'added' &&
+    opening.date === context.today &&
+    laterEntries.length === 0;
+  if (isDroppable) {
+    ledger.entries = ledger.entries.filter(entry => entry !== opening);
+  }
+  return isDroppable;
+}
+
 /** Ends the period before a change of ticker, or drops one opened today. */
 export function endPeriod(context: LedgerContext, ledger: Ledger): void {
   if (findLastEntry(ledger.entries)?.isClosing) {
     throw new LedgerError('tickerOfClosedHolding', ledger.holding.id);
   }
-  const [opening, ...laterEntries] = listOpenPeriodEntries(ledger.entries);
-  const isCorrection =
-    !opening ||
-    (opening.type === 'added' &&
-      opening.date === context.today &&
-      laterEntries.length === 0);
-  if (isCorrection) {
-    ledger.entries = ledger.entries.filter(entry => entry !== opening);
-  } else {
+  const hasEntries = listOpenPeriodEntries(ledger.entries).length > 0;
+  if (hasEntries && !dropTodaysOpening(context, ledger)) {
     closePeriod(context, ledger, context.today);
   }
 }
 
-/** A changed quantity is `added` or `removed`; a changed balance, a valuation. */
+/**
+ * A changed quantity is `added` or `removed`. A changed balance is a valuation,
+ * unless it corrects an opening value that was entered today.
+ */
 export function setCurrentValue(
   context: LedgerContext,
   ledger: Ledger,
@@ -117,7 +126,12 @@ export function setCurrentValue(
   const date = context.today;
   const position = findPosition(ledger);
   if (typeof value.ticker !== 'string') {
-    if (value.balancePence !== (position?.balancePence ?? 0)) {
+    if (value.balancePence === (position?.balancePence ?? 0)) {
+      return;
+    }
+    if (dropTodaysOpening(context, ledger)) {
+      openPeriod(context, ledger, value, date);
+    } else {
       addValuation(context, ledger, { date, valuePence: value.balancePence });
     }
     return;
@@ -146,7 +160,9 @@ export function addAllowanceOnlyPayment(
   }
   const paymentSource = getApplicablePaymentSource(input, input.paymentSource);
   const paidPence = validateBalance(taxYearContributionPence);
-  ledger.entries.push(
+  ledger.entries.splice(
+    countOnOrBefore(ledger.entries, context.today),
+    0,
     createEntry(context, ledger, {
       type: 'contribution',
       date: context.today,

@@ -31,7 +31,7 @@ export type AddHoldingInput = HoldingInput & {
   paymentSource?: PaymentSource | null;
 };
 
-export type UpdateHoldingInput = HoldingInput & { holdingId: string };
+export type UpdateHoldingInput = AddHoldingInput & { holdingId: string };
 
 export interface ValuationInput {
   holdingId: string;

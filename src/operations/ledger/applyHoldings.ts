@@ -94,6 +94,7 @@ export async function applyHoldingUpdate(
     await loadPrice(session, ledger);
     openPeriod(session, ledger, input, session.today);
   }
+  addAllowanceOnlyPayment(session, ledger, input);
 
   const counterpartTaxTreatment = getTaxTreatment(details);
   if (counterpartTaxTreatment !== getTaxTreatment(previous)) {

@@ -22,7 +22,9 @@ export function EmptyContributions({
       holding.archivedAt === null && getTaxTreatment(holding) !== 'taxable',
   );
 
-  async function chooseHolding(): Promise<void> {
+  async function chooseHolding(
+    routeName: 'PaymentForm' | 'HoldingForm',
+  ): Promise<void> {
     const holdingId = await chooseOption({
       title: 'Where did you pay in?',
       options: wrappedHoldings.map(({ id, name }) => ({
@@ -31,7 +33,7 @@ export function EmptyContributions({
       })),
     });
     if (holdingId !== null) {
-      navigation.navigate('PaymentForm', { holdingId });
+      navigation.navigate(routeName, { holdingId });
     }
   }
 
@@ -44,7 +46,19 @@ export function EmptyContributions({
         title={isCurrent ? 'Nothing paid in yet' : 'Nothing recorded'}
         message="What you pay into an ISA or pension shows here and counts toward its allowance.">
         {wrappedHoldings.length > 0 ? (
-          <Button label="Add a contribution" onPress={chooseHolding} />
+          <>
+            <Button
+              label="Add a contribution"
+              onPress={() => chooseHolding('PaymentForm')}
+            />
+            {isCurrent && (
+              <Button
+                label="Enter a total since 6 April"
+                variant="text"
+                onPress={() => chooseHolding('HoldingForm')}
+              />
+            )}
+          </>
         ) : (
           <Button
             label="Add an ISA or pension"

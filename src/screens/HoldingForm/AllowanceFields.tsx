@@ -8,10 +8,12 @@ import { previewAmounts } from '../../domain/entryForms';
 import { getTaxTreatment } from '../../domain/holding';
 import type { HoldingFormValues } from '../../domain/holdingForm';
 import { getDefaultPaymentSource } from '../../domain/ledger/payments';
+import { getTaxYear } from '../../domain/taxYear';
+import { useEntries } from '../../hooks/useEntries';
 import { useToday } from '../../hooks/useToday';
 import { useSetHoldingField } from './useSetHoldingField';
 
-/** "Paid in since 6 April", for a new ISA or pension. */
+/** "Paid in since 6 April", for an ISA or pension. */
 export function AllowanceFields({
   values,
 }: {
@@ -58,4 +60,20 @@ export function AllowanceFields({
       />
     </>
   );
+}
+
+/** Renders nothing once the holding has a contribution in this tax year. */
+export function EditAllowanceFields({
+  holdingId,
+  values,
+}: {
+  holdingId: string;
+  values: HoldingFormValues;
+}): ReactNode {
+  const { data: entries } = useEntries(holdingId);
+  const taxYear = getTaxYear(useToday());
+  const hasNoContribution = entries?.every(
+    entry => entry.type !== 'contribution' || entry.taxYear !== taxYear,
+  );
+  return hasNoContribution && <AllowanceFields values={values} />;
 }

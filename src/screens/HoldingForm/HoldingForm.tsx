@@ -18,7 +18,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
 import { useRunOperation } from '../../hooks/useOperation';
 import { addHolding, updateHolding } from '../../operations/holdingOperations';
-import { AllowanceFields } from './AllowanceFields';
+import { AllowanceFields, EditAllowanceFields } from './AllowanceFields';
 import { CATEGORY_COPY } from './categoryCopy';
 import { CategoryFields } from './CategoryFields';
 import { GoalInclusionFields } from './GoalInclusionFields';
@@ -117,6 +117,9 @@ export function HoldingForm({
       )}
       <WrapperFields values={values} />
       {holding === null && <AllowanceFields values={values} />}
+      {holding !== null && !isClosed && (
+        <EditAllowanceFields holdingId={holding.id} values={values} />
+      )}
       <GoalInclusionFields values={values} goals={goals} />
     </LedgerFormSheet>
   );
