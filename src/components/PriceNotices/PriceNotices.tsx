@@ -37,6 +37,14 @@ function MissingPriceNotice({ holdings }: PriceNoticesProps): ReactNode {
           navigation.navigate('PriceForm', { holdingId: firstHolding.id })
         }
       />
+      <Pill
+        label="Edit ticker"
+        accessibilityLabel={`Edit ticker ${firstHolding.ticker}`}
+        variant="onGradient"
+        onPress={() =>
+          navigation.navigate('HoldingForm', { holdingId: firstHolding.id })
+        }
+      />
     </Notice>
   );
 }

@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/ListRow/SwitchRow';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { getEntryActionLabels } from '../../config/entries';
 import { paymentFormSchema, previewAmounts } from '../../domain/entryForms';
-import { isLiability } from '../../domain/holding';
+import { getTaxTreatment, isLiability } from '../../domain/holding';
 import type { PaymentInput } from '../../domain/ledger/ledgerInputs';
 import { getDefaultPaymentSource } from '../../domain/ledger/payments';
 import type { ValuedHolding } from '../../domain/valuedHolding';
@@ -19,6 +19,9 @@ import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { recordPayment } from '../../operations/entryOperations';
 import { PaymentPreview } from './PaymentPreview';
+
+const LIFETIME_ISA_WITHDRAWAL_HINT =
+  'Include the 25% charge, unless it’s for a first home or you’re 60 or over.';
 
 const ASSET_SEGMENTS = [
   { value: 'contribution', label: 'Pay in' },
@@ -89,6 +92,11 @@ export function PaymentForm({
         control={form.control}
         name="amount"
         label="Amount"
+        hint={
+          !isContribution && getTaxTreatment(holding) === 'lifetime_isa'
+            ? LIFETIME_ISA_WITHDRAWAL_HINT
+            : undefined
+        }
         autoFocus
         isLarge
         isMoney
