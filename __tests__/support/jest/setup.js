@@ -1,5 +1,4 @@
-const { notifyManager } = require('@tanstack/react-query');
-const { act, configure } = require('@testing-library/react-native');
+const { configure } = require('@testing-library/react-native');
 const { setUpTests } = require('react-native-reanimated');
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,18 +9,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// A query result can arrive between two awaits of a test, outside any `act`.
-notifyManager.setNotifyFunction(notify => act(notify));
-
-// So can a timer. The tab bar sets state 32 ms after a transition, and FlashList
-// in an animation frame, which the React Native preset runs on `setTimeout`.
-const { setTimeout: scheduleTimeout } = global;
-global.setTimeout = (callback, delayMs, ...parameters) =>
-  scheduleTimeout(() => {
-    act(() => {
-      callback(...parameters);
-    });
-  }, delayMs);
+// SQLite, React Query, the tab bar and FlashList set state from promises and
+// timers that no test awaits. With this flag off, as it is inside `waitFor`,
+// React schedules those updates normally. Testing Library sets it for each `act`.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
