@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/findChromiumPath';
@@ -13,7 +11,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: availableParallelism() <= 4 ? 1 : '50%',
+
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

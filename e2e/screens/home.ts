@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { driveFakes, runInBackground } from '../support/app';
 import { drag } from '../support/drag';
 import type { ScreenState } from '../support/screenStates';
 
@@ -22,6 +23,16 @@ async function scrubChart(page: Page) {
   );
 }
 
+async function failHoldingsQuery(page: Page) {
+  await waitForChart(page);
+  await driveFakes(page, fakes => {
+    fakes.sqlDriver.failingSqlPattern = /holdings/;
+  });
+  // A new day refetches every query.
+  await runInBackground(page, 24 * 60 * 60 * 1000);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+}
+
 export const screenStates: ScreenState[] = [
   { name: 'free', scenario: 'saver' },
   { name: 'pro', scenario: 'pro', height: 1100 },
@@ -33,4 +44,5 @@ export const screenStates: ScreenState[] = [
   { name: 'extreme-narrow', scenario: 'extreme', width: 320 },
   { name: 'large-text', scenario: 'pro', textScale: 2, height: 1500 },
   { name: 'large', scenario: 'large' },
+  { name: 'error', scenario: 'firstDay', steps: failHoldingsQuery },
 ].map(state => ({ steps: waitForChart, ...state }));
