@@ -11,12 +11,12 @@ const DIAL_SIZE = 270;
 const DIAL_EVENTS_PER_TURN = 20;
 const SLIDER_TRAVEL_WIDTH = 1000;
 
-function fireLayout(element, width: number) {
+export function fireLayout(element, width: number) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { width } } });
 }
 
 /** Drags through `points` and returns a function that ends the drag. */
-async function startDrag(testId: string, [start, ...points]) {
+export async function startDrag(testId: string, [start, ...points]) {
   const gesture = createGestureController(testId);
   await act(async () => {
     gesture.begin(start);

@@ -60,7 +60,10 @@ export default defineConfig({
   root: resolvePath('.'),
   cacheDir: resolvePath('../../node_modules/.vite'),
   plugins: [compileWorklets()],
-  define: { global: 'globalThis', __DEV__: 'true' },
+  define: {
+    global: 'globalThis',
+    __DEV__: process.env.NODE_ENV !== 'production',
+  },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,

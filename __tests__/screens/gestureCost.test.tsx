@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fireLayout,
+  holdSlider,
+  startDrag,
+  turnDial,
+} from '../support/goalGestures';
+import { renderApp } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
+
+const CHART_WIDTH = 390;
+const MAX_RENDERED_VIEW_COUNT = 60;
+
+function listViewProps() {
+  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string').map(
+    view => view.props,
+  );
+}
+
+/** A native view that renders again receives a new props object. */
+async function countRenderedViews(performGesture) {
+  const propsBefore = new Set(listViewProps());
+  await performGesture();
+  return listViewProps().filter(props => !propsBefore.has(props)).length;
+}
+
+/** Each `prepare…` function opens a screen and returns its gesture. */
+async function prepareScrub(chartLabel: RegExp, testId: string) {
+  fireLayout(await screen.findByLabelText(chartLabel), CHART_WIDTH);
+  return () => startDrag(testId, [{ x: 50 }, { x: 150 }, { x: 250 }]);
+}
+
+function prepareNetWorthScrub() {
+  return prepareScrub(/^Net worth chart/, 'history-chart-drag');
+}
+
+async function prepareHoldingScrub() {
+  await openTab('Holdings');
+  await pressButton(/^Easy access saver/);
+  return prepareScrub(/^Easy access saver chart/, 'history-chart-drag');
+}
+
+async function prepareBalanceScrub() {
+  await openTab('Plan');
+  await pressButton(/^When could I retire/);
+  return prepareScrub(/^Savings and pensions by age/, 'balance-chart-drag');
+}
+
+async function prepareOutcomeScrub() {
+  await openTab('Plan');
+  await pressButton(/^If markets disappoint/);
+  await screen.findByText(/^To make it 9 in 10|^That holds/);
+  return prepareScrub(/^Range of outcomes/, 'fan-chart-drag');
+}
+
+async function prepareSlide() {
+  await openTab('Plan');
+  await holdSlider(0.1);
+  return () => holdSlider(0.2, 0.5, 0.9);
+}
+
+async function prepareDial() {
+  await openTab('Plan');
+  await pressButton('Edit goal');
+  await screen.findByLabelText('Target date');
+  await turnDial(0.1);
+  return () => turnDial(0.5);
+}
+
+describe.each([
+  ['scrubbing the net worth chart', prepareNetWorthScrub],
+  ['scrubbing a holding’s chart', prepareHoldingScrub],
+  ['scrubbing the retirement chart', prepareBalanceScrub],
+  ['scrubbing the range of outcomes', prepareOutcomeScrub],
+  ['dragging the slider', prepareSlide],
+  ['turning the dial', prepareDial],
+])('%s', (_name, prepareGesture) => {
+  async function launchOnScreen() {
+    const { sqlDriver } = await renderApp({
+      scenario: 'pro',
+      overrides: { priceSource: null },
+    });
+    await screen.findByLabelText(/^What moved in the past month/);
+    return { sqlDriver, performGesture: await prepareGesture() };
+  }
+
+  test('runs no SQL', async () => {
+    const { sqlDriver, performGesture } = await launchOnScreen();
+    const statementCountBefore = sqlDriver.statementCount;
+
+    await performGesture();
+
+    expect(sqlDriver.statementCount).toBe(statementCountBefore);
+  });
+
+  test('renders only the views that show its value', async () => {
+    const { performGesture } = await launchOnScreen();
+
+    const viewCount = await countRenderedViews(performGesture);
+
+    expect(viewCount).toBeGreaterThan(0);
+    expect(viewCount).toBeLessThanOrEqual(MAX_RENDERED_VIEW_COUNT);
+  });
+});
