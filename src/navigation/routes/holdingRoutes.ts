@@ -10,7 +10,13 @@ import type { RouteTable } from './routeTable';
 
 export type HoldingParamList = {
   HoldingDetail: { holdingId: string };
-  HoldingForm: { holdingId?: string; category?: Category } | undefined;
+  HoldingForm:
+    | {
+        holdingId?: string;
+        category?: Category;
+        shouldFocusAllowance?: boolean;
+      }
+    | undefined;
   ValuationForm: { holdingId: string };
   PriceForm: { holdingId: string };
   PaymentForm: { holdingId: string };

@@ -23,7 +23,7 @@ export function EmptyContributions({
   );
 
   async function chooseHolding(
-    routeName: 'PaymentForm' | 'HoldingForm',
+    onChoose: (holdingId: string) => void,
   ): Promise<void> {
     const holdingId = await chooseOption({
       title: 'Where did you pay in?',
@@ -33,9 +33,17 @@ export function EmptyContributions({
       })),
     });
     if (holdingId !== null) {
-      navigation.navigate(routeName, { holdingId });
+      onChoose(holdingId);
     }
   }
+
+  const openPaymentForm = (holdingId: string): void =>
+    navigation.navigate('PaymentForm', { holdingId });
+  const openAllowanceField = (holdingId: string): void =>
+    navigation.navigate('HoldingForm', {
+      holdingId,
+      shouldFocusAllowance: true,
+    });
 
   return (
     <Card>
@@ -49,13 +57,13 @@ export function EmptyContributions({
           <>
             <Button
               label="Add a contribution"
-              onPress={() => chooseHolding('PaymentForm')}
+              onPress={() => chooseHolding(openPaymentForm)}
             />
             {isCurrent && (
               <Button
                 label="Enter a total since 6 April"
                 variant="text"
-                onPress={() => chooseHolding('HoldingForm')}
+                onPress={() => chooseHolding(openAllowanceField)}
               />
             )}
           </>

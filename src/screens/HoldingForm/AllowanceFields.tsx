@@ -13,12 +13,16 @@ import { useEntries } from '../../hooks/useEntries';
 import { useToday } from '../../hooks/useToday';
 import { useSetHoldingField } from './useSetHoldingField';
 
+interface AllowanceFieldsProps {
+  values: HoldingFormValues;
+  autoFocus?: boolean;
+}
+
 /** "Paid in since 6 April", for an ISA or pension. */
 export function AllowanceFields({
   values,
-}: {
-  values: HoldingFormValues;
-}): ReactNode {
+  autoFocus,
+}: AllowanceFieldsProps): ReactNode {
   const { control } = useFormContext<HoldingFormValues>();
   const setField = useSetHoldingField();
   const today = useToday();
@@ -42,6 +46,7 @@ export function AllowanceFields({
         label="Paid in since 6 April"
         placeholder="Optional"
         hint="Uses your allowance. It isn’t added to the value."
+        autoFocus={autoFocus}
         isMoney
       />
       {taxTreatment === 'pension' && Boolean(paidPence) && (
@@ -65,15 +70,12 @@ export function AllowanceFields({
 /** Renders nothing once the holding has a contribution in this tax year. */
 export function EditAllowanceFields({
   holdingId,
-  values,
-}: {
-  holdingId: string;
-  values: HoldingFormValues;
-}): ReactNode {
+  ...fieldProps
+}: AllowanceFieldsProps & { holdingId: string }): ReactNode {
   const { data: entries } = useEntries(holdingId);
   const taxYear = getTaxYear(useToday());
   const hasNoContribution = entries?.every(
     entry => entry.type !== 'contribution' || entry.taxYear !== taxYear,
   );
-  return hasNoContribution && <AllowanceFields values={values} />;
+  return hasNoContribution && <AllowanceFields {...fieldProps} />;
 }

@@ -33,6 +33,8 @@ interface HoldingFormProps {
   holding: ValuedHolding | null;
   goals: readonly Goal[];
   defaultValues: HoldingFormValues;
+  /** Opens an edited holding at "Paid in since 6 April". */
+  shouldFocusAllowance: boolean;
 }
 
 export function HoldingForm({
@@ -40,6 +42,7 @@ export function HoldingForm({
   holding,
   goals,
   defaultValues,
+  shouldFocusAllowance,
 }: HoldingFormProps): ReactNode {
   const runOperation = useRunOperation();
   const triggerHaptic = useHaptics();
@@ -118,7 +121,11 @@ export function HoldingForm({
       <WrapperFields values={values} />
       {holding === null && <AllowanceFields values={values} />}
       {holding !== null && !isClosed && (
-        <EditAllowanceFields holdingId={holding.id} values={values} />
+        <EditAllowanceFields
+          holdingId={holding.id}
+          values={values}
+          autoFocus={shouldFocusAllowance}
+        />
       )}
       <GoalInclusionFields values={values} goals={goals} />
     </LedgerFormSheet>

@@ -13,7 +13,11 @@ import { HoldingForm } from './HoldingForm';
 export function HoldingFormScreen({
   route,
 }: ScreenProps<'HoldingForm'>): ReactNode {
-  const { holdingId, category = 'cash' } = route.params ?? {};
+  const {
+    holdingId,
+    category = 'cash',
+    shouldFocusAllowance = false,
+  } = route.params ?? {};
   const { data: goals } = useGoals();
   const { data: selectedGoal, isError } = useSelectedGoal();
   const holdingsQuery = useHoldings();
@@ -37,6 +41,7 @@ export function HoldingFormScreen({
           title={title}
           holding={holding}
           goals={loaded.goals}
+          shouldFocusAllowance={shouldFocusAllowance}
           defaultValues={
             holding
               ? toHoldingFormValues(holding, loaded.goals)

@@ -31,7 +31,7 @@ function MonthlyAmounts({
       <Notice
         icon="piggy-bank-outline"
         title={`If you save ${formatNeededPounds(savingsPence, formatter)} a month`}
-        message={`This assumes the amount your goal needs${pensionClause}. Saving less would mean stopping later.`}>
+        message={`This assumes the amount your goal needs${pensionClause}. Saving less could mean stopping later.`}>
         <Pill
           label="Enter what I save"
           variant="primary"
