@@ -22,7 +22,6 @@ export interface UkFigures {
   lifetimeIsaLimitPence: number;
   lifetimeIsaBonusPct: number;
   lifetimeIsaAccessAge: number;
-  lifetimeIsaMaxHomePricePence: number;
   pensionLimitPence: number;
   /** The full new State Pension. A year has 52 weekly payments. */
   statePensionWeeklyPence: number;
@@ -48,7 +47,6 @@ const FIGURES_BY_TAX_YEAR = {
     lifetimeIsaLimitPence: 4_000_00,
     lifetimeIsaBonusPct: 25,
     lifetimeIsaAccessAge: 60,
-    lifetimeIsaMaxHomePricePence: 450_000_00,
   },
   '2023/24': { pensionLimitPence: 60_000_00 },
   '2026/27': {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { writeDailySnapshot } from '../operations/writeDailySnapshot';
-import { useRunOperation } from './useOperation';
+import { useRunOperation } from './useRunOperation';
 import { useToast } from './useToast';
 import { useToday } from './useToday';
 

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { LedgerError } from '../domain/ledger/ledgerError';
 import type { Operation } from '../operations/operation';
-import { useRunOperation } from './useOperation';
+import { useRunOperation } from './useRunOperation';
 import { useToast } from './useToast';
 
 type RunLedgerAction = <Input, Result>(

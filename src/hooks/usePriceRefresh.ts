@@ -11,7 +11,7 @@ import { saveFetchedPrices } from '../operations/priceOperations';
 import { collectInBatches } from '../utils/collectInBatches';
 import { getQuoteQueryOptions } from './quoteQuery';
 import { useDatabase } from './useDatabase';
-import { useRunOperation } from './useOperation';
+import { useRunOperation } from './useRunOperation';
 import { useServices } from './useServices';
 
 const MAX_CONCURRENT_REQUESTS = 4;

@@ -1,7 +1,7 @@
 import type { GoalAmounts } from '../domain/goal';
 import type { Settings } from '../domain/settings/settings';
 import { setGoalAmounts } from '../operations/goalOperations';
-import { useRunOperation } from './useOperation';
+import { useRunOperation } from './useRunOperation';
 import { useSettings, useUpdateSettings } from './useSettings';
 
 /**

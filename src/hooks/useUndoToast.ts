@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Undoable } from '../operations/operation';
 import { useHaptics } from './useHaptics';
-import { useRunOperation } from './useOperation';
+import { useRunOperation } from './useRunOperation';
 import { useToast } from './useToast';
 
 /** Confirms a write with a success haptic and a toast that offers Undo. */

@@ -18,7 +18,7 @@ import {
 import type { LedgerError } from '../../domain/ledger/ledgerError';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { recordValuations } from '../../operations/recordValuations';
 import { formatCount } from '../../utils/formatCount';

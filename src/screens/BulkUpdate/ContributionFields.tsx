@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
 import { MoneyField } from '../../components/Field/MoneyField';
 import { IconButton } from '../../components/IconButton/IconButton';
-import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
-import { previewAmounts } from '../../domain/entryForms';
-import { getTaxTreatment } from '../../domain/holding';
+import { ContributionSourceFields } from '../../components/LedgerForm/ContributionSourceFields';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../utils/formatDate';
@@ -20,7 +17,7 @@ interface ContributionFieldsProps {
   onRemove(): void;
 }
 
-/** The part of a new value that was paid in, so that it is not counted as growth. */
+/** The contribution within a new value, which is not counted as growth. */
 export function ContributionFields({
   control,
   holding,
@@ -37,10 +34,7 @@ export function ContributionFields({
     control,
     name: `rows.${holding.id}.paymentSource`,
   });
-  const { paidPence, grossPence, paymentSource } = previewAmounts(
-    { amount: amountField.value, paymentSource: sourceField.value },
-    holding,
-  );
+
   const hint =
     holding.lastUpdatedOn > holding.lastValuedOn
       ? `Leave out payments you’ve recorded, the last on ${formatShortDate(holding.lastUpdatedOn, today)}.`
@@ -74,17 +68,14 @@ export function ContributionFields({
           />
         }
       />
-      <AllowanceWarning
+      <ContributionSourceFields
         holding={holding}
-        amountPence={grossPence}
-        date={today}
-        paymentSource={paymentSource}
-      />
-      <PaymentSourceField
-        taxTreatment={getTaxTreatment(holding)}
-        paidPence={paidPence}
-        value={sourceField.value}
-        onChange={sourceField.onChange}
+        values={{
+          amount: amountField.value,
+          date: today,
+          paymentSource: sourceField.value,
+        }}
+        onSourceChange={sourceField.onChange}
       />
     </>
   );

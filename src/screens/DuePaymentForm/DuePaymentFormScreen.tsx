@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { AllowanceWarning } from '../../components/AllowanceWarning/AllowanceWarning';
 import { DateField } from '../../components/Field/DateField';
 import { FormTextField } from '../../components/Field/FormTextField';
+import { ContributionSourceFields } from '../../components/LedgerForm/ContributionSourceFields';
 import { HoldingSummary } from '../../components/LedgerForm/HoldingSummary';
 import { LedgerFormSheet } from '../../components/LedgerForm/LedgerFormSheet';
 import { PaymentQuantityField } from '../../components/LedgerForm/PaymentQuantityField';
-import { PaymentSourceField } from '../../components/LedgerForm/PaymentSourceField';
 import { RecordSheet } from '../../components/LedgerForm/RecordSheet';
 import type { ConfirmedPayment, DuePayment } from '../../domain/duePayments';
 import { previewAmounts } from '../../domain/entryForms';
 import { formatMoneyInput } from '../../domain/formatter';
-import { getTaxTreatment } from '../../domain/holding';
 import { duePaymentFormSchema } from '../../domain/recurringForms';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useHolding } from '../../hooks/useHoldings';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { ScreenProps } from '../../navigation/types';
@@ -49,7 +47,7 @@ function DuePaymentForm({
       findErrorField(error, ['amount', 'quantity', 'date']),
   });
   const values = form.watch();
-  const amounts = previewAmounts(values, holding);
+  const { grossPence } = previewAmounts(values, holding);
   const isInBalance =
     holding.ticker === null && values.date <= holding.lastValuedOn;
   const setOptions = { shouldDirty: true, shouldValidate: true };
@@ -77,23 +75,18 @@ function DuePaymentForm({
         isLarge
         isMoney
       />
-      <AllowanceWarning
+      <ContributionSourceFields
         holding={holding}
-        amountPence={amounts.grossPence}
-        date={values.date}
-        paymentSource={amounts.paymentSource}
-      />
-      <PaymentSourceField
-        taxTreatment={getTaxTreatment(holding)}
-        paidPence={amounts.paidPence}
-        value={values.paymentSource}
-        onChange={source => form.setValue('paymentSource', source, setOptions)}
+        values={values}
+        onSourceChange={source =>
+          form.setValue('paymentSource', source, setOptions)
+        }
       />
       <PaymentQuantityField
         name="quantity"
         holding={holding}
         isSale={false}
-        amountPence={amounts.grossPence}
+        amountPence={grossPence}
         date={values.date}
       />
       <DateField

@@ -15,7 +15,7 @@ import {
 } from '../../domain/duePayments';
 import { LedgerError } from '../../domain/ledger/ledgerError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { resolveDuePayments } from '../../operations/recurringContributionOperations';
 import { formatCount } from '../../utils/formatCount';

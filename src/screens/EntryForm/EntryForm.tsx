@@ -20,7 +20,7 @@ import type { LedgerError } from '../../domain/ledger/ledgerError';
 import type { UpdateEntryInput } from '../../domain/ledger/ledgerInputs';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { updateEntry } from '../../operations/entryOperations';
 import type { EntrySidesProps } from './entrySide';

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button/Button';
 import { GOAL_TYPE_BADGES } from '../../config/goalTypes';
 import type { Goal } from '../../domain/goal';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToast } from '../../hooks/useToast';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { deleteGoal } from '../../operations/goalOperations';

@@ -16,7 +16,7 @@ import {
 } from '../../domain/goalFormSchema';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useApplySettings, useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { addGoal, updateGoal } from '../../operations/goalOperations';

@@ -16,7 +16,7 @@ import { getPriceKey, isSamePriceKey } from '../../domain/price';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useHaptics } from '../../hooks/useHaptics';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { addHolding, updateHolding } from '../../operations/holdingOperations';
 import { AllowanceFields, EditAllowanceFields } from './AllowanceFields';
 import { CATEGORY_COPY } from './categoryCopy';

@@ -12,7 +12,7 @@ import {
   formatDuePaymentRemark,
   formatPaymentDetails,
 } from '../../utils/formatRecurring';
-import { styles } from './updateStyles';
+import { styles } from './styles';
 
 interface DuePaymentRowProps {
   payment: DuePayment;

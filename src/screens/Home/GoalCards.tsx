@@ -14,7 +14,7 @@ import { useUpdateSettings } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
 import { formatMonthAndYear } from '../../utils/formatDate';
 import { formatGoalHeadline } from '../../utils/formatGoal';
-import { styles } from './goalCardStyles';
+import { styles } from './styles';
 
 const STATUS_CAPTIONS: Record<GoalPlan['status'], string> = {
   saving: 'gets you there on time',
@@ -43,9 +43,9 @@ function GoalCard({ plan }: { plan: GoalPlan }): ReactNode {
     <Card
       accessibilityLabel={`${title}, ${progressPct}% there, ${[text, suffix, caption].filter(Boolean).join(' ')}`}
       onPress={openPlan}
-      style={styles.card}>
+      style={styles.goalCard}>
       <GoalRing progressPct={progressPct} />
-      <View style={styles.text}>
+      <View style={styles.goalCardText}>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {title}
         </Text>

@@ -14,7 +14,7 @@ import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useApplySettings, useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { formatCount } from '../../utils/formatCount';
-import { styles } from './updateStyles';
+import { styles } from './styles';
 
 export function StaleValuesPrompt({
   holdings,

@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, SCREEN_MARGIN, spacing } from '../../styles/tokens';
+import { typography } from '../../styles/typography';
 
 export const themedStyles = createThemedStyles(({ colors }) => ({
   flexible: { flex: 1 },
@@ -60,3 +63,26 @@ export const themedStyles = createThemedStyles(({ colors }) => ({
   },
   trailingFigure: { flexGrow: 1, alignItems: 'flex-end' },
 }));
+
+export const styles = StyleSheet.create({
+  goalCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  goalCardText: { flex: 1, gap: 2 },
+  // On Android the last span of a line sets its height.
+  suffix: { lineHeight: typography.section.lineHeight },
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+  },
+  promptRow: { flex: 1 },
+  paymentActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -11,7 +11,7 @@ import type { SeriesPlan } from '../../domain/import/importPlan';
 import { LedgerError } from '../../domain/ledger/ledgerError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useStyles } from '../../hooks/useStyles';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { importBalances } from '../../operations/importBalances';

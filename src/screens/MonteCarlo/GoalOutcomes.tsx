@@ -11,7 +11,7 @@ import {
   TARGET_SUCCESS_RATE,
 } from '../../domain/monteCarlo';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import type { GoalFormHandle } from '../../components/GoalFields/useGoalForm';
 import { useDeferredNavigation } from '../../hooks/useDeferredNavigation';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
 import type { Destination } from '../../navigation/types';

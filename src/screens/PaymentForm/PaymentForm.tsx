@@ -14,7 +14,7 @@ import type { PaymentInput } from '../../domain/ledger/ledgerInputs';
 import { getDefaultPaymentSource } from '../../domain/ledger/payments';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { recordPayment } from '../../operations/entryOperations';

@@ -12,7 +12,7 @@ import type { GoalPlan } from '../../domain/goalPlan';
 import { toNetWorthPence } from '../../domain/holding';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToast } from '../../hooks/useToast';
 import { setCountsTowardGoal } from '../../operations/goalOperations';
 import { styles } from './styles';

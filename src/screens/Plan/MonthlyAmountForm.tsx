@@ -11,7 +11,7 @@ import { createOptionalSchema, moneySchema } from '../../domain/inputSchemas';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { setGoalAmounts } from '../../operations/goalOperations';
 import { formatNeededPounds } from '../../utils/formatGoal';
 import { ProjectionChart } from './ProjectionChart';

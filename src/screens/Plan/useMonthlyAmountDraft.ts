@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { type GoalPlan, toChosenMonthlyPence } from '../../domain/goalPlan';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToast } from '../../hooks/useToast';
 import { setGoalAmounts } from '../../operations/goalOperations';
 

@@ -12,7 +12,7 @@ import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useHolding } from '../../hooks/useHoldings';
 import { useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';

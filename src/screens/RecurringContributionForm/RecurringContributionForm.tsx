@@ -19,7 +19,7 @@ import {
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useLedgerAction } from '../../hooks/useLedgerAction';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import {

@@ -15,7 +15,7 @@ import { getTaxTreatment, isLiability } from '../../domain/holding';
 import type { TransferInput } from '../../domain/ledger/ledgerInputs';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { recordTransfer } from '../../operations/entryOperations';

@@ -12,7 +12,7 @@ import type { ValuationInput } from '../../domain/ledger/ledgerInputs';
 import type { ValuedHolding } from '../../domain/valuedHolding';
 import { useHolding } from '../../hooks/useHoldings';
 import { findErrorField, useLedgerForm } from '../../hooks/useLedgerForm';
-import { useRunOperation } from '../../hooks/useOperation';
+import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToday } from '../../hooks/useToday';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { ScreenProps } from '../../navigation/types';
