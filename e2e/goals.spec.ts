@@ -1,12 +1,8 @@
 import { DEEP_LINK_URLS } from '../src/config/deepLinkUrls';
 import { openApp, restartApp } from './support/app';
-import { drag } from './support/drag';
-import {
-  completeGoalStep,
-  dragSlider,
-  pressButton,
-  turnDial,
-} from './support/goalSteps';
+import { dragPointer } from './support/dragPointer';
+import { completeGoalStep, dragSlider, turnDial } from './support/goals';
+import { pressButton } from './support/screenSteps';
 import { expect, test } from './support/test';
 
 const PLAN = { scenario: 'noHoldings', initialUrl: DEEP_LINK_URLS.plan };
@@ -21,7 +17,7 @@ test('a drag from the centre of the dial does not turn it', async ({
   page,
 }) => {
   await openApp(page);
-  await drag(page.getByRole('slider', { name: 'Target date' }), [
+  await dragPointer(page.getByRole('slider', { name: 'Target date' }), [
     { x: 0.6, y: 0.4 },
     { x: 0.6, y: 0.9 },
   ]);

@@ -1,13 +1,11 @@
 import { openApp, restartApp } from './support/app';
-import { drag } from './support/drag';
+import { dragPointer } from './support/dragPointer';
 import {
-  chooseRadio,
-  getButton,
-  getTextbox,
   openHolding,
   openHoldingForm,
   openHoldingsTab,
 } from './support/holdings';
+import { chooseRadio, getButton, getTextbox } from './support/screenSteps';
 import { expect, test } from './support/test';
 
 const SWIPE_LEFT = [0.9, 0.3].map(x => ({ x, y: 0.5 }));
@@ -37,7 +35,7 @@ test('an entry deleted by a swipe returns with Undo', async ({ page }) => {
   const value = page.getByTestId('holding-value');
   await expect(value).toHaveText('£5,100');
 
-  await drag(getButton(page, /^Paid in,/), SWIPE_LEFT);
+  await dragPointer(getButton(page, /^Paid in,/), SWIPE_LEFT);
   await getButton(page, 'Delete').click();
   await expect(value).toHaveText('£5,000');
   await getButton(page, 'Undo').click();
@@ -53,7 +51,7 @@ test('scrubbing the chart replaces the headline until release', async ({
   const value = page.getByTestId('holding-value');
   const chart = page.getByRole('img', { name: /^Global tracker chart/ });
 
-  await drag(chart, SWIPE_LEFT, { shouldRelease: false });
+  await dragPointer(chart, SWIPE_LEFT, { shouldRelease: false });
   await expect(page.getByText(/^\d+ (April|May) 2026$/)).toBeVisible();
   await expect(value).not.toHaveText('£46,180');
   await page.mouse.up();

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
-import { drag } from './support/drag';
+import { dragPointer } from './support/dragPointer';
+import { getNetWorthChart } from './support/home';
 import { expect, test } from './support/test';
 
 const FIRST_POINT_DATE = /^\d+ January 2026$/;
 
-function getChart(page: Page) {
-  return page.getByRole('img', { name: /^Net worth chart/ });
-}
-
 async function scrubToFirstPoint(page: Page) {
-  await drag(
-    getChart(page),
+  await dragPointer(
+    getNetWorthChart(page),
     [
       { x: 0.5, y: 0.5 },
       { x: 0, y: 0.5 },
@@ -28,7 +25,7 @@ test.beforeEach(async ({ page }) => {
 test('scrubbing replaces the headline with that day’s value', async ({
   page,
 }) => {
-  const summary = await getChart(page).getAttribute('aria-label');
+  const summary = await getNetWorthChart(page).getAttribute('aria-label');
   const [firstValue] = summary.match(/£[\d,]+/);
 
   await scrubToFirstPoint(page);
@@ -48,7 +45,7 @@ test('releasing the chart restores the change since the last snapshot', async ({
 });
 
 test('a tap on the chart shows that day', async ({ page }) => {
-  await getChart(page).click({ position: { x: 0, y: 40 } });
+  await getNetWorthChart(page).click({ position: { x: 0, y: 40 } });
 
   await expect(page.getByText(FIRST_POINT_DATE)).toBeVisible();
 });
@@ -56,5 +53,5 @@ test('a tap on the chart shows that day', async ({ page }) => {
 test('a range changes the start of the chart', async ({ page }) => {
   await page.getByRole('radio', { name: '1 month' }).click();
 
-  await expect(getChart(page)).toHaveAccessibleName(/December 2026 to/);
+  await expect(getNetWorthChart(page)).toHaveAccessibleName(/December 2026 to/);
 });

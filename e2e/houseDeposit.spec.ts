@@ -1,6 +1,12 @@
 import { openApp } from './support/app';
-import { pressButton, turnDial } from './support/goalSteps';
-import { chooseRadio, getTextbox, openHolding } from './support/holdings';
+import { turnDial } from './support/goals';
+import { openHolding } from './support/holdings';
+import {
+  chooseRadio,
+  getTextbox,
+  openTab,
+  pressButton,
+} from './support/screenSteps';
 import { expect, test } from './support/test';
 import { advanceDays } from './support/updates';
 
@@ -33,16 +39,16 @@ test('a new Lifetime ISA saver’s payments count until 5 April', async ({
     await getTextbox(page, 'Day of the month').fill('28');
     await pressButton(page, 'Save');
     await pressButton(page, 'Back');
-    await page.getByRole('tab', { name: /Plan/ }).click();
+    await openTab(page, 'Plan');
     await expect(page.getByText('A bonus can cover £83 a month')).toBeVisible();
   });
 
   await test.step('confirm three payments on 5 April', async () => {
     await advanceDays(page, DAYS_UNTIL_5_APRIL);
-    await page.getByRole('tab', { name: /Home/ }).click();
+    await openTab(page, 'Home');
     await pressButton(page, 'Review all 3');
     await pressButton(page, 'Confirm 3 payments');
-    await page.getByRole('tab', { name: /Allowances/ }).click();
+    await openTab(page, 'Allowances');
     await expect(page.getByText('£2,900 of £4,000')).toBeVisible();
   });
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, restartApp } from './support/app';
-import { pickImportFile } from './support/importFlow';
+import { pickImportFile } from './support/import';
+import { openTab, pressButton } from './support/screenSteps';
 import { expect, test } from './support/test';
 
 // As Excel saves it on Windows, where £ and é are one byte each.
@@ -18,7 +19,7 @@ const EXCEL_FILE = Buffer.from(
 async function importExcelFile(page: Page) {
   await openApp(page, { scenario: 'noHoldings' });
   await pickImportFile(page, EXCEL_FILE);
-  await page.getByRole('button', { name: 'Import 4 balances' }).click();
+  await pressButton(page, 'Import 4 balances');
   await page.getByText('Imported 4 balances').waitFor();
 }
 
@@ -28,7 +29,7 @@ test('an imported file’s holdings are there after a restart', async ({
   await importExcelFile(page);
 
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Holdings' }).click();
+  await openTab(page, 'Holdings');
 
   await expect(
     page.getByRole('button', { name: /Café savings.*£5,400/ }),
@@ -38,8 +39,8 @@ test('an imported file’s holdings are there after a restart', async ({
 test('Undo removes an import', async ({ page }) => {
   await importExcelFile(page);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
-  await page.getByRole('tab', { name: 'Holdings' }).click();
+  await pressButton(page, 'Undo');
+  await openTab(page, 'Holdings');
 
   await expect(
     page.getByText('Add what you own to see your net worth'),
@@ -56,7 +57,7 @@ test('only the visible part of 5,000 unreadable cells is rendered', async ({
     ['Date,Saver', '2026-10-31,5', ...rows].join('\n'),
   );
 
-  await page.getByRole('button', { name: /^5,000 cells left out/ }).click();
+  await pressButton(page, /^5,000 cells left out/);
 
   await expect(page.getByText('Row 3, column B')).toBeInViewport();
   expect(await page.getByText('Not an amount').count()).toBeLessThan(50);

@@ -4,14 +4,8 @@ import {
   restartApp,
   runInBackground,
 } from './support/app';
-import { completeGoalStep } from './support/goalSteps';
-import {
-  chooseRadio,
-  getButton,
-  getTextbox,
-  openHoldingForm,
-  openHoldingsTab,
-} from './support/holdings';
+import { completeGoalStep } from './support/goals';
+import { openHoldingForm, openHoldingsTab } from './support/holdings';
 import {
   downloadBackup,
   enterPassphrase,
@@ -20,6 +14,12 @@ import {
   PASSPHRASE,
   pickBackup,
 } from './support/privacy';
+import {
+  chooseRadio,
+  getButton,
+  getTextbox,
+  openTab,
+} from './support/screenSteps';
 import { expect, test } from './support/test';
 
 const APP_FILE_PATTERN = /^\/($|assets\/[\w.-]+$)/;
@@ -57,8 +57,8 @@ test('a whole journey requests only the app’s files and prices', async ({
   await getTextbox(page, 'Quantity').fill('12,000');
   await getButton(page, 'Add holding').click();
   await getButton(page, /^Vodafone,/).waitFor();
-  await page.getByRole('tab', { name: 'Plan' }).click();
-  await page.getByRole('tab', { name: 'Allowances' }).click();
+  await openTab(page, 'Plan');
+  await openTab(page, 'Allowances');
 
   const csvDownload = page.waitForEvent('download');
   await openSettingsRow(page, 'Export CSV');

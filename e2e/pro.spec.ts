@@ -1,19 +1,20 @@
 import { driveFakes, openApp, restartApp } from './support/app';
+import { openTab, pressButton } from './support/screenSteps';
 import { expect, test } from './support/test';
 
 test('a purchase unlocks Allowances, also after a restart without the store', async ({
   page,
 }) => {
   await openApp(page, { scenario: 'saver' });
-  await page.getByRole('tab', { name: 'Allowances' }).click();
+  await openTab(page, 'Allowances');
 
-  await page.getByRole('button', { name: 'Unlock with Pro' }).click();
-  await page.getByRole('button', { name: 'Unlock for £14.99' }).click();
+  await pressButton(page, 'Unlock with Pro');
+  await pressButton(page, 'Unlock for £14.99');
   await expect(page.getByText('Paid in this tax year')).toBeVisible();
 
   await driveFakes(page, fakes => (fakes.billing.mode = 'unavailable'));
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Allowances' }).click();
+  await openTab(page, 'Allowances');
   await expect(page.getByText('Paid in this tax year')).toBeVisible();
 });
 
@@ -22,8 +23,8 @@ test('a purchase continues to the feature that opened the paywall', async ({
 }) => {
   await openApp(page, { scenario: 'saver' });
 
-  await page.getByRole('button', { name: /What moved/ }).click();
-  await page.getByRole('button', { name: 'Unlock for £14.99' }).click();
+  await pressButton(page, /What moved/);
+  await pressButton(page, 'Unlock for £14.99');
 
   await expect(page.getByText('Market growth')).toBeVisible();
 });

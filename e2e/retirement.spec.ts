@@ -1,13 +1,13 @@
 import { openApp } from './support/app';
-import { drag } from './support/drag';
+import { dragPointer } from './support/dragPointer';
 import {
   getBalanceChart,
   getFanChart,
   openMonteCarlo,
   openRetirement,
   PLAN_URL,
-  pressButton,
 } from './support/retirement';
+import { getButton } from './support/screenSteps';
 import { expect, test } from './support/test';
 
 const DRAG_TO_LEFT_EDGE = [
@@ -24,7 +24,7 @@ test('scrubbing the retirement chart shows an age until the finger lifts', async
 }) => {
   await openRetirement(page);
 
-  await drag(getBalanceChart(page), DRAG_TO_LEFT_EDGE, {
+  await dragPointer(getBalanceChart(page), DRAG_TO_LEFT_EDGE, {
     shouldRelease: false,
   });
   await expect(page.getByText('At 38 you’d have')).toBeVisible();
@@ -50,7 +50,9 @@ test('scrubbing the fan chart shows the range in that month', async ({
 }) => {
   await openMonteCarlo(page);
 
-  await drag(getFanChart(page), DRAG_TO_LEFT_EDGE, { shouldRelease: false });
+  await dragPointer(getFanChart(page), DRAG_TO_LEFT_EDGE, {
+    shouldRelease: false,
+  });
 
   await expect(page.getByText('In January 2027 you’d have')).toBeVisible();
 });
@@ -61,7 +63,7 @@ test('trying the suggested age raises the chance to 9 in 10', async ({
   await openRetirement(page);
   await openMonteCarlo(page);
 
-  await pressButton(page, /^Try stopping at/);
+  await getButton(page, /^Try stopping at/).click();
 
   await expect(page.getByTestId('success-chance')).toHaveText(/^9\d%$/);
 });

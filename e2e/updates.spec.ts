@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, restartApp } from './support/app';
-import { getButton, getTextbox, openHolding } from './support/holdings';
+import { openHolding } from './support/holdings';
+import { getButton, getTextbox, openTab } from './support/screenSteps';
 import { expect, test } from './support/test';
 import { advanceDays, getValueField, openBulkUpdate } from './support/updates';
 
@@ -17,7 +18,7 @@ async function addMonthlyPayment(page: Page) {
 
 async function goBackToHome(page: Page) {
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: /Home/ }).click();
+  await openTab(page, 'Home');
 }
 
 test('typing down the list with Next updates every holding', async ({
@@ -95,7 +96,7 @@ test('a month entered in Update all is switched off in the review', async ({
   await page.keyboard.type('200');
   await getButton(page, 'Save').click();
 
-  await page.getByRole('tab', { name: /Home/ }).click();
+  await openTab(page, 'Home');
   await getButton(page, 'Review all 2').click();
 
   await expect(getButton(page, 'Confirm 1, skip 1')).toBeVisible();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enableLock } from '../support/privacyFlows';
+import { enableLock } from '../support/privacySteps';
 import { renderApp } from '../support/renderApp';
 
 test('acceptance check 10: after 2 minutes a failed check keeps the data hidden', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHoldingDetail } from '../support/holdingFlows';
+import { renderHoldingDetail } from '../support/holdingSteps';
 import {
   fillFields,
   openTab,

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../../dev/durations';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { openTab, pressButton } from '../support/screenSteps';
-
-const MINUTE_MS = 60_000;
 
 async function pressExport(options: RenderAppOptions = {}) {
   const app = await renderApp({

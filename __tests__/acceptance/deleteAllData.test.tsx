@@ -9,7 +9,7 @@ import {
   confirmDeleteAllData,
   enableLock,
   openSettingsRow,
-} from '../support/privacyFlows';
+} from '../support/privacySteps';
 import { renderApp } from '../support/renderApp';
 
 const ONBOARDING_TITLE = 'What are you saving for?';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderHoldingsTab } from '../support/holdingFlows';
+import { renderHoldingsTab } from '../support/holdingSteps';
 import {
   chooseRadio,
   fillFields,

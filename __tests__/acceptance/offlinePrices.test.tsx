@@ -1,4 +1,4 @@
-import { renderHoldingsTab, VODAFONE } from '../support/holdingFlows';
+import { renderHoldingsTab, VODAFONE } from '../support/holdingSteps';
 import { expectLabel } from '../support/screenSteps';
 
 test('acceptance check 6: offline, a stock uses its cached price and shows "Price as of" with the time', async () => {

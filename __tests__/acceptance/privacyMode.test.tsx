@@ -8,8 +8,11 @@ import type { DuePayment } from '../../src/domain/duePayments';
 import { stackRoutes } from '../../src/navigation/routes/stackRoutes';
 import { TabNavigator } from '../../src/navigation/TabNavigator';
 import type { OperationContext } from '../../src/operations/operation';
-import { layOutViews, listVisibleAmounts } from '../support/listVisibleAmounts';
-import { openSettings } from '../support/privacyFlows';
+import {
+  emitLayoutEvents,
+  listVisibleAmounts,
+} from '../support/listVisibleAmounts';
+import { openSettings } from '../support/privacySteps';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 
@@ -73,7 +76,7 @@ async function waitForScreen() {
   await waitFor(() => expect(client.isFetching()).toBe(0), {
     timeout: 60_000,
   });
-  await layOutViews();
+  await emitLayoutEvents();
 }
 
 /** Returns each amount under the name of the first route that showed it. */

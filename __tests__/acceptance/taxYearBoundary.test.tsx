@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../dev/durations';
 import { renderAllowances } from '../support/renderAllowances';
 import { createAllowanceSeed } from '../support/seedAllowanceHoldings';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function renderWithContributionsOn(now: string, dates: string[]) {
   return renderAllowances({

@@ -10,7 +10,7 @@ import {
   openTestBackup,
   PASSPHRASE,
 } from '../support/backupFixtures';
-import { enableLock, openSettingsRow } from '../support/privacyFlows';
+import { enableLock, openSettingsRow } from '../support/privacySteps';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 

@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { seedGoal, seedHolding } from '../support/goalFixtures';
+import { DAY_MS } from '../../dev/durations';
+import { seedGoalWithHoldings } from '../support/goalFixtures';
 import { renderApp } from '../support/renderApp';
-import { openTab, pressButton } from '../support/screenSteps';
+import { fillFields, openTab, pressButton } from '../support/screenSteps';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SAVINGS = { name: 'Savings', balancePence: 1_000_00 };
 const LOAN = { name: 'Loan', category: 'loan', balancePence: 400_00 };
 const SIPP = { name: 'SIPP', category: 'pension', wrapper: 'sipp' };
 
-function listAccounts(count) {
+function createHoldingInputs(count) {
   return Array.from({ length: count }, (_, index) => ({
     name: `Account ${index + 1}`,
     balancePence: 100_00,
@@ -19,12 +19,7 @@ function listAccounts(count) {
 
 function renderWithHoldings(holdings, options = {}) {
   return renderApp({
-    seed: async context => {
-      const goal = await seedGoal(context);
-      for (const holding of holdings) {
-        await seedHolding(context, goal, holding);
-      }
-    },
+    seed: context => seedGoalWithHoldings(context, holdings),
     ...options,
   });
 }
@@ -37,10 +32,6 @@ async function openBulkUpdate(holdings, options = {}) {
   return app;
 }
 
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function expectHomeNetWorth(text) {
   await waitFor(() =>
     expect(
@@ -51,7 +42,7 @@ async function expectHomeNetWorth(text) {
 
 test('twelve holdings take 14 taps from the Holdings tab or fewer', async () => {
   const focusMock = jest.mocked(TextInput.prototype.focus);
-  await openBulkUpdate(listAccounts(12));
+  await openBulkUpdate(createHoldingInputs(12));
   let tapCount = 1;
   let input = screen
     .getAllByPlaceholderText('New value')
@@ -75,14 +66,14 @@ test('twelve holdings take 14 taps from the Holdings tab or fewer', async () => 
 });
 
 test('a keystroke renders no other row', async () => {
-  await openBulkUpdate(listAccounts(3));
+  await openBulkUpdate(createHoldingInputs(3));
   const getOtherProps = () =>
     screen.getByLabelText('Account 2, New value').props;
   const initialProps = getOtherProps();
 
-  typeText('Account 1, New value', '1');
+  await fillFields({ 'Account 1, New value': '1' });
   await screen.findByText('1 of 3');
-  typeText('Account 1, New value', '12');
+  await fillFields({ 'Account 1, New value': '12' });
   await screen.findAllByText('−£88');
 
   expect(getOtherProps()).toBe(initialProps);
@@ -91,8 +82,8 @@ test('a keystroke renders no other row', async () => {
 test('typing shows each change and the new net worth', async () => {
   await openBulkUpdate([SAVINGS, LOAN]);
 
-  typeText('Savings, New value', '1250');
-  typeText('Loan, Owed now', '300');
+  await fillFields({ 'Savings, New value': '1250' });
+  await fillFields({ 'Loan, Owed now': '300' });
 
   expect(await screen.findByText('+£250')).toBeVisible();
   expect(screen.getByText('−£100')).toBeVisible();
@@ -101,8 +92,8 @@ test('typing shows each change and the new net worth', async () => {
 
 test('Undo reverses the whole save', async () => {
   await openBulkUpdate([SAVINGS, LOAN]);
-  typeText('Savings, New value', '1250');
-  typeText('Loan, Owed now', '300');
+  await fillFields({ 'Savings, New value': '1250' });
+  await fillFields({ 'Loan, Owed now': '300' });
   await pressButton('Save');
   await expectHomeNetWorth('£950');
 
@@ -115,7 +106,7 @@ test('a SIPP payment shows its tax relief', async () => {
   await openBulkUpdate([SIPP]);
   await pressButton('SIPP, Add amount paid in');
 
-  typeText('SIPP, Paid in', '80');
+  await fillFields({ 'SIPP, Paid in': '80' });
 
   expect(
     await screen.findByText('With £20 tax relief, £100 goes in.'),
@@ -125,7 +116,7 @@ test('a SIPP payment shows its tax relief', async () => {
 test('a repayment above the balance is refused beside its field', async () => {
   await openBulkUpdate([SAVINGS, LOAN]);
   await pressButton('Loan, Add amount repaid');
-  typeText('Loan, Repaid', '401');
+  await fillFields({ 'Loan, Repaid': '401' });
 
   await pressButton('Save');
 
@@ -138,7 +129,7 @@ test('a repayment above the balance is refused beside its field', async () => {
 
 test('a failed save keeps what was typed', async () => {
   const { sqlDriver } = await openBulkUpdate([SAVINGS]);
-  typeText('Savings, New value', '1250');
+  await fillFields({ 'Savings, New value': '1250' });
   sqlDriver.failingSqlPattern = /INSERT/;
 
   await pressButton('Save');
@@ -151,7 +142,7 @@ test('a failed save keeps what was typed', async () => {
 
 test('going back with input asks first', async () => {
   await openBulkUpdate([SAVINGS]);
-  typeText('Savings, New value', '1250');
+  await fillFields({ 'Savings, New value': '1250' });
 
   await pressButton('Back');
 

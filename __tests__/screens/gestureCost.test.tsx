@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   fireLayout,
-  holdSlider,
+  startSliderDrag,
   startDrag,
   turnDial,
 } from '../support/goalGestures';
@@ -56,8 +56,8 @@ async function prepareOutcomeScrub() {
 
 async function prepareSlide() {
   await openTab('Plan');
-  await holdSlider(0.1);
-  return () => holdSlider(0.2, 0.5, 0.9);
+  await startSliderDrag(0.1);
+  return () => startSliderDrag(0.2, 0.5, 0.9);
 }
 
 async function prepareDial() {

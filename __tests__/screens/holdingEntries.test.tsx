@@ -5,7 +5,7 @@ import {
   expectHoldingValue,
   renderHoldingDetail,
   VODAFONE,
-} from '../support/holdingFlows';
+} from '../support/holdingSteps';
 import {
   chooseRadio,
   expectLabel,

@@ -7,7 +7,7 @@ import {
   renderHoldingDetail,
   renderHoldingsTab,
   VODAFONE,
-} from '../support/holdingFlows';
+} from '../support/holdingSteps';
 import {
   chooseRadio,
   expectLabel,

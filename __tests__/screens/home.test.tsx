@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../dev/durations';
 import { recordValuation } from '../../src/operations/entryOperations';
 import {
   closeHolding,
@@ -7,8 +8,6 @@ import {
 } from '../../src/operations/holdingOperations';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
 import { renderApp } from '../support/renderApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Seeds a holding worth `previousPence` on Friday and `valuePence` today, a Monday. */
 function seedChange(category, previousPence, valuePence) {

@@ -7,7 +7,7 @@ import {
   LOCK_TITLE,
   openSettingsRow,
   renderUnlockedApp,
-} from '../support/privacyFlows';
+} from '../support/privacySteps';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 

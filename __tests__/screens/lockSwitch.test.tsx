@@ -4,7 +4,7 @@ import {
   LOCK_TITLE,
   openSettings,
   renderUnlockedApp,
-} from '../support/privacyFlows';
+} from '../support/privacySteps';
 import { renderApp } from '../support/renderApp';
 
 describe('the lock switch', () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderSaverOnPlan } from '../support/retirementFlows';
+import { renderSaverOnPlan } from '../support/retirementSteps';
 import { chooseRadio, openTab, pressButton } from '../support/screenSteps';
 
 const SIMULATION_WAIT_OPTIONS = { timeout: 20_000 };

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
 import {
   dragSlider,
-  holdSlider,
+  startSliderDrag,
   SLIDER_POSITIONS,
 } from '../support/goalGestures';
 import { renderPlan } from '../support/renderPlan';
@@ -30,7 +30,7 @@ describe('the slider', () => {
   test('runs no SQL until it is released', async () => {
     const { sqlDriver } = await renderPlan();
     const statementCountBefore = sqlDriver.statementCount;
-    await holdSlider(0.1, 0.2, 0.5, 0.9);
+    await startSliderDrag(0.1, 0.2, 0.5, 0.9);
     expect(sqlDriver.statementCount).toBe(statementCountBefore);
   });
 
@@ -38,7 +38,7 @@ describe('the slider', () => {
     await renderPlan();
     const getProps = () => screen.getByText('To get there on time').props;
     const propsBefore = getProps();
-    await holdSlider(0.1, 0.2, 0.5, 0.9);
+    await startSliderDrag(0.1, 0.2, 0.5, 0.9);
     expect(getProps()).toBe(propsBefore);
   });
 

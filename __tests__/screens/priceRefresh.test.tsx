@@ -6,7 +6,7 @@ import {
   renderHoldingDetail,
   renderHoldingsTab,
   VODAFONE,
-} from '../support/holdingFlows';
+} from '../support/holdingSteps';
 import {
   expectLabel,
   expectText,

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { PURCHASED_ENTITLEMENT } from '../../dev/fakeBilling';
 import { seedGoal } from '../support/goalFixtures';
-import { openSettings } from '../support/privacyFlows';
+import { openSettings } from '../support/privacySteps';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 

@@ -1,14 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../dev/durations';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
 import { seedRecurring } from '../support/recurringFixture';
 import { renderApp } from '../support/renderApp';
 import { openTab, pressButton } from '../support/screenSteps';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Opens the app `dayCount` days after 11 January, with £100 due each 20th. */
-async function renderAfter(dayCount, holding = {}) {
+async function renderAfterDays(dayCount, holding = {}) {
   const app = await renderApp({
     seed: async context => {
       const { holdingId } = await seedHolding(
@@ -30,7 +29,7 @@ async function expectNetWorth(text) {
 }
 
 test('confirming a due payment adds it and clears the card', async () => {
-  await renderAfter(14);
+  await renderAfterDays(14);
 
   await pressButton('Confirm Savings, 20 Jan');
 
@@ -39,7 +38,7 @@ test('confirming a due payment adds it and clears the card', async () => {
 });
 
 test('Undo makes a confirmed payment due again', async () => {
-  await renderAfter(14);
+  await renderAfterDays(14);
   await pressButton('Confirm Savings, 20 Jan');
 
   await pressButton('Undo');
@@ -49,7 +48,7 @@ test('Undo makes a confirmed payment due again', async () => {
 });
 
 test('a payment that the latest value includes leaves the net worth alone', async () => {
-  await renderAfter(14);
+  await renderAfterDays(14);
   await openTab('Holdings');
   await pressButton('Update all');
   await pressButton('Savings, Same as before');
@@ -64,7 +63,7 @@ test('a payment that the latest value includes leaves the net worth alone', asyn
 });
 
 test('a double tap confirms one of two missed months', async () => {
-  await renderAfter(45);
+  await renderAfterDays(45);
   const button = await screen.findByLabelText('Confirm Savings, 20 Jan');
 
   fireEvent.press(button);
@@ -76,7 +75,7 @@ test('a double tap confirms one of two missed months', async () => {
 });
 
 test('a changed amount applies to that month only', async () => {
-  await renderAfter(45);
+  await renderAfterDays(45);
   await pressButton('Change Savings, 20 Jan');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '75');
 
@@ -87,7 +86,7 @@ test('a changed amount applies to that month only', async () => {
 });
 
 test('the review lists missed months under their tax years', async () => {
-  await renderAfter(105);
+  await renderAfterDays(105);
 
   await pressButton('Review all 4');
 
@@ -96,7 +95,7 @@ test('the review lists missed months under their tax years', async () => {
 });
 
 test('the review skips the months that are switched off', async () => {
-  await renderAfter(105);
+  await renderAfterDays(105);
   await pressButton('Review all 4');
   fireEvent.press(await screen.findByRole('switch', { name: /20 Feb/ }));
 
@@ -107,7 +106,11 @@ test('the review skips the months that are switched off', async () => {
 });
 
 test('confirming asks for the quantity when there is no price', async () => {
-  await renderAfter(14, { category: 'stock', ticker: 'ZZZZ', quantity: '5' });
+  await renderAfterDays(14, {
+    category: 'stock',
+    ticker: 'ZZZZ',
+    quantity: '5',
+  });
 
   await pressButton('Confirm Savings, 20 Jan');
 

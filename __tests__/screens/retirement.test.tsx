@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderSaverOnPlan } from '../support/retirementFlows';
+import { renderSaverOnPlan } from '../support/retirementSteps';
 import {
   openTab,
   pickDate,

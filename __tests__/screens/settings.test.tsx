@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { readSettings } from '../../src/services/settingsStorage';
-import { enableLock, openSettingsRow } from '../support/privacyFlows';
+import { enableLock, openSettingsRow } from '../support/privacySteps';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pickDate, pressButton } from '../support/screenSteps';
 

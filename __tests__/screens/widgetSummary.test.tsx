@@ -1,13 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { WIDGET_SUMMARY_KEY } from '../../src/config/sharedStorage';
 import { seedGoal, seedHolding } from '../support/goalFixtures';
-import { openSettingsRow } from '../support/privacyFlows';
+import { confirmDeleteAllData } from '../support/privacySteps';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 
 /** £10,000 towards £100,000 in 120 months, which needs £542.30 a month. */
-const seed = async context => seedHolding(context, await seedGoal(context));
+const seedSavings = async context =>
+  seedHolding(context, await seedGoal(context));
 
 const getSummary = app => JSON.parse(app.widgetPublisher.summaryJson);
 
@@ -17,7 +18,7 @@ const waitForSummary = (app, expectedFields) =>
 const hideAmounts = () => pressButton('Hide amounts');
 
 test('the app publishes its figures at launch', async () => {
-  const app = await renderApp({ seed });
+  const app = await renderApp({ seed: seedSavings });
 
   await waitForSummary(app, {
     goalName: 'Retirement',
@@ -47,7 +48,7 @@ test('a price refresh publishes the new net worth', async () => {
 });
 
 test('key-value storage holds the published summary', async () => {
-  const app = await renderApp({ seed });
+  const app = await renderApp({ seed: seedSavings });
   await waitForSummary(app, { version: 1 });
 
   expect(await app.keyValueStorage.getItem(WIDGET_SUMMARY_KEY)).toBe(
@@ -56,7 +57,7 @@ test('key-value storage holds the published summary', async () => {
 });
 
 test('turning on privacy mode removes every amount from the summary', async () => {
-  const app = await renderApp({ seed });
+  const app = await renderApp({ seed: seedSavings });
 
   await hideAmounts();
 
@@ -65,14 +66,17 @@ test('turning on privacy mode removes every amount from the summary', async () =
 });
 
 test('a launch in privacy mode never publishes an amount', async () => {
-  const app = await renderApp({ seed, settings: { privacyMode: true } });
+  const app = await renderApp({
+    seed: seedSavings,
+    settings: { privacyMode: true },
+  });
 
   await waitForSummary(app, { isPrivate: true });
   expect(app.widgetPublisher.history.join()).not.toContain('£');
 });
 
 test('a purchase unlocks the medium widget', async () => {
-  const app = await renderApp({ seed, isPro: false });
+  const app = await renderApp({ seed: seedSavings, isPro: false });
   await waitForSummary(app, { isPro: false });
 
   await act(async () => app.billing.approvePurchase());
@@ -81,7 +85,7 @@ test('a purchase unlocks the medium widget', async () => {
 });
 
 test('a refund locks the medium widget', async () => {
-  const app = await renderApp({ seed, isPro: true });
+  const app = await renderApp({ seed: seedSavings, isPro: true });
   await waitForSummary(app, { isPro: true });
 
   await act(async () => app.billing.refund());
@@ -99,14 +103,9 @@ test('a launch with no goal clears an earlier summary', async () => {
 
 describe('Delete all data', () => {
   async function deleteAllData(settings) {
-    const app = await renderApp({ seed, settings });
+    const app = await renderApp({ seed: seedSavings, settings });
     await waitForSummary(app, { version: 1 });
-    await openSettingsRow('Delete all data');
-    fireEvent.changeText(
-      await screen.findByLabelText('Type DELETE to confirm'),
-      'DELETE',
-    );
-    await pressButton('Delete everything');
+    await confirmDeleteAllData();
     await screen.findByText('House deposit');
     return app;
   }
@@ -134,7 +133,7 @@ describe('when publishing fails', () => {
   const ERROR_MESSAGE = 'Your widgets couldn’t be updated.';
 
   async function failToPublishPrivacyMode() {
-    const app = await renderApp({ seed });
+    const app = await renderApp({ seed: seedSavings });
     await waitForSummary(app, { isPrivate: false });
     app.widgetPublisher.isFailing = true;
     await hideAmounts();

@@ -28,6 +28,14 @@ export function seedHolding(context, goal, overrides = {}) {
   });
 }
 
+/** Adds the default goal with `holdings`, each as overrides of `seedHolding`. */
+export async function seedGoalWithHoldings(context, holdings) {
+  const goal = await seedGoal(context);
+  for (const holding of holdings) {
+    await seedHolding(context, goal, holding);
+  }
+}
+
 /** Adds the default goal with £10,000 of savings, then a house deposit goal. */
 export async function seedTwoGoals(context) {
   await seedHolding(context, await seedGoal(context));

@@ -44,7 +44,7 @@ export async function turnDial(turnCount: number) {
 }
 
 /** `positions` run from 0 to 1. Returns a function that releases the thumb. */
-export async function holdSlider(...positions: number[]) {
+export async function startSliderDrag(...positions: number[]) {
   fireLayout(
     await screen.findByLabelText('Monthly amount'),
     SLIDER_TRAVEL_WIDTH + THUMB_SIZE,
@@ -56,7 +56,7 @@ export async function holdSlider(...positions: number[]) {
 }
 
 export async function dragSlider(position: number) {
-  const release = await holdSlider(position);
+  const release = await startSliderDrag(position);
   await release();
 }
 

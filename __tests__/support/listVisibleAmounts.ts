@@ -26,7 +26,7 @@ function listHostElements() {
 }
 
 /** Gives every view a size, without which a chart draws no labels. */
-export async function layOutViews() {
+export async function emitLayoutEvents() {
   const layout = { x: 0, y: 0, width: 342, height: 200 };
   await act(async () => {
     for (const { props } of listHostElements()) {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { driveFakes } from '../support/app';
 import type { ScreenState } from '../support/screenStates';
+import { pressButton } from '../support/screenSteps';
 
 async function openBreakdown(page: Page) {
   await page.getByRole('button', { name: 'Past month', exact: true }).click();
@@ -15,7 +16,7 @@ async function openYear(page: Page) {
 
 async function chooseDates(page: Page) {
   await openBreakdown(page);
-  await page.getByRole('button', { name: 'Choose dates' }).click();
+  await pressButton(page, 'Choose dates');
 }
 
 async function refundPro(page: Page) {

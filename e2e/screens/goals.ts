@@ -2,13 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
 import { driveFakes, runInBackground } from '../support/app';
-import {
-  completeGoalStep,
-  dragSlider,
-  pressButton,
-  turnDial,
-} from '../support/goalSteps';
+import { completeGoalStep, dragSlider, turnDial } from '../support/goals';
 import type { ScreenState } from '../support/screenStates';
+import { pressButton } from '../support/screenSteps';
 
 const YEAR_MS = 365.25 * 24 * 60 * 60 * 1000;
 const PLAN = { scenario: 'saver', initialUrl: DEEP_LINK_URLS.plan };

@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { driveFakes, runInBackground } from '../support/app';
-import { drag } from '../support/drag';
+import { dragPointer } from '../support/dragPointer';
 import {
   chooseMenuAction,
-  chooseRadio,
-  getButton,
-  getTextbox,
   openHolding,
   openHoldingForm,
   openHoldingsTab,
 } from '../support/holdings';
 import type { ScreenState } from '../support/screenStates';
+import { chooseRadio, getButton, getTextbox } from '../support/screenSteps';
 
 const LONG_FUND_NAME = 'Global all-cap';
 const STALE_DURATION_MS = 20 * 60_000;
@@ -188,7 +186,7 @@ const detailStates: ScreenState[] = [
       await openHolding(page, 'Global tracker');
       const chart = page.getByRole('img', { name: /^Global tracker chart/ });
       const points = [0.4, 0.65].map(x => ({ x, y: 0.5 }));
-      await drag(chart, points, { shouldRelease: false });
+      await dragPointer(chart, points, { shouldRelease: false });
     },
   },
   {
@@ -197,7 +195,7 @@ const detailStates: ScreenState[] = [
     steps: async page => {
       await openHolding(page, 'Easy access');
       const points = [0.9, 0.3].map(x => ({ x, y: 0.5 }));
-      await drag(getButton(page, /^Starting value/), points);
+      await dragPointer(getButton(page, /^Starting value/), points);
     },
   },
   {

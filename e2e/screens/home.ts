@@ -1,20 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { driveFakes, runInBackground } from '../support/app';
-import { drag } from '../support/drag';
+import { dragPointer } from '../support/dragPointer';
+import { getNetWorthChart } from '../support/home';
 import type { ScreenState } from '../support/screenStates';
 
-function getChart(page: Page) {
-  return page.getByRole('img', { name: /^Net worth chart/ });
-}
-
 async function waitForChart(page: Page) {
-  await getChart(page).waitFor();
+  await getNetWorthChart(page).waitFor();
 }
 
 async function scrubChart(page: Page) {
-  await drag(
-    getChart(page),
+  await dragPointer(
+    getNetWorthChart(page),
     [
       { x: 0.8, y: 0.5 },
       { x: 0.55, y: 0.5 },

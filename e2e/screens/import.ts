@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { driveFakes } from '../support/app';
-import { openImport, pickImportFile } from '../support/importFlow';
+import { openImport, pickImportFile } from '../support/import';
 import type { ScreenState } from '../support/screenStates';
+import { pressButton } from '../support/screenSteps';
 
 const HISTORY_CSV = [
   'Month,Easy access saver,Stocks ISA,Premium Bonds,Car loan,Total,Notes',
@@ -42,10 +43,6 @@ function reviewFile(content: string, name?: string) {
     await pickImportFile(page, content, name);
     await page.getByText('Net worth after this import').waitFor();
   };
-}
-
-function pressButton(page: Page, name: RegExp) {
-  return page.getByRole('button', { name }).click();
 }
 
 /** Holds an import at its first progress report, where it awaits a timer. */

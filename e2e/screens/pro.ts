@@ -4,14 +4,11 @@ import type { BillingMode } from '../../dev/fakeBilling';
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
 import { driveFakes } from '../support/app';
 import type { ScreenState } from '../support/screenStates';
+import { openTab, pressButton } from '../support/screenSteps';
 
 const ALLOWANCES = { scenario: 'pro', initialUrl: DEEP_LINK_URLS.allowances };
 const FREE_ALLOWANCES = { ...ALLOWANCES, scenario: 'saver' };
 const PAYWALL = { scenario: 'saver', initialUrl: DEEP_LINK_URLS.paywall };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 function waitForText(text: string | RegExp) {
   return (page: Page) => page.getByText(text).first().waitFor();
@@ -37,7 +34,7 @@ function createPurchaseState(mode: BillingMode, text: string): ScreenState {
 }
 
 function openSettings(page: Page) {
-  return page.getByRole('tab', { name: 'Settings' }).click();
+  return openTab(page, 'Settings');
 }
 
 async function openCarryForward(page: Page) {

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { drag } from '../support/drag';
+import { dragPointer } from '../support/dragPointer';
 import {
   getBalanceChart,
   getFanChart,
   openMonteCarlo,
   openRetirement,
   PLAN_URL,
-  pressButton,
 } from '../support/retirement';
 import type { ScreenState } from '../support/screenStates';
+import { getButton } from '../support/screenSteps';
 
 const EVERY_SWITCH = {
   isInflationIncluded: true,
@@ -29,20 +29,20 @@ async function openProjection(page: Page) {
 async function stopEarlier(page: Page, yearCount: number) {
   await openProjection(page);
   for (let index = 0; index < yearCount; index += 1) {
-    await pressButton(page, 'Stop a year earlier');
+    await getButton(page, 'Stop a year earlier').click();
   }
 }
 
 async function openAssumptions(page: Page) {
   await openProjection(page);
-  await pressButton(page, 'Assumptions');
+  await getButton(page, 'Assumptions').click();
   await page.getByText('Into pensions each month').waitFor();
 }
 
 async function saveSpending(page: Page, text: string) {
   await openAssumptions(page);
   await page.getByLabel('Spending a year in retirement').fill(text);
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 }
 
 async function expandFirstYear(page: Page) {
@@ -82,7 +82,9 @@ const states: ScreenState[] = [
     name: 'scrubbing',
     async steps(page) {
       await openProjection(page);
-      await drag(getBalanceChart(page), SCRUB_POINTS, { shouldRelease: false });
+      await dragPointer(getBalanceChart(page), SCRUB_POINTS, {
+        shouldRelease: false,
+      });
     },
   },
   { name: 'year-expanded', settings: EVERY_SWITCH, steps: expandFirstYear },
@@ -124,7 +126,9 @@ const states: ScreenState[] = [
     settings: { ...EVERY_SWITCH, riskProfile: 'shares' },
     async steps(page) {
       await openRetirementOutcomes(page);
-      await drag(getFanChart(page), SCRUB_POINTS, { shouldRelease: false });
+      await dragPointer(getFanChart(page), SCRUB_POINTS, {
+        shouldRelease: false,
+      });
     },
   },
   {

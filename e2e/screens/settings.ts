@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import type { FakeServices } from '../../dev/fakeServices';
 import { driveFakes, restartApp } from '../support/app';
-import { pressButton } from '../support/goalSteps';
 import {
   downloadBackup,
   enterPassphrase,
@@ -12,6 +11,7 @@ import {
   pickBackup,
 } from '../support/privacy';
 import type { ScreenState } from '../support/screenStates';
+import { pressButton } from '../support/screenSteps';
 
 const LARGE_TEXT = { width: 320, height: 568, textScale: 2 };
 

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { openHolding } from '../support/holdings';
+import type { ScreenState } from '../support/screenStates';
 import {
   chooseRadio,
   getButton,
   getTextbox,
-  openHolding,
-} from '../support/holdings';
-import type { ScreenState } from '../support/screenStates';
+  openTab,
+} from '../support/screenSteps';
 import { advanceDays, getValueField, openBulkUpdate } from '../support/updates';
 
 const BULK_UPDATE_URL = 'farthing://bulk-update';
@@ -59,7 +60,7 @@ async function enterDuePaymentByHand(page: Page) {
   await getTextbox(page, 'Work pension, Paid in').fill('310');
   await chooseRadio(page, 'Employer');
   await getButton(page, 'Save').click();
-  await page.getByRole('tab', { name: /Home/ }).click();
+  await openTab(page, 'Home');
   await page.getByText('Already recorded?').waitFor();
 }
 

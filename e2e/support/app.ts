@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { DATE_PICKER_TEST_ID } from '../../dev/datePickerTestId';
 import { DEFAULT_NOW } from '../../dev/fakeClock';
 import type { FakeServices } from '../../dev/fakeServices';
 import type { Settings } from '../../src/domain/settings/settings';
@@ -72,20 +71,6 @@ export async function runInBackground(page: Page, durationMs: number) {
   await driveFakes(page, fakes => fakes.appLifecycle.setState('background'));
   await driveFakes(page, (fakes, ms) => fakes.clock.advance(ms), durationMs);
   await driveFakes(page, fakes => fakes.appLifecycle.setState('active'));
-}
-
-/** Selects `date` (`YYYY-MM-DD`) in the date picker that is open. */
-export async function pickDate(page: Page, date: string) {
-  const [year, month, day] = date.split('-').map(Number);
-  const picker = page.getByTestId(DATE_PICKER_TEST_ID);
-  await picker.getByLabel('Year').selectOption(`${year}`);
-  await picker.getByLabel('Month').selectOption({ index: month - 1 });
-  const daySelect = picker.getByLabel('Day');
-  if (await daySelect.isVisible()) {
-    await daySelect.selectOption(`${day}`);
-  } else {
-    await picker.getByRole('button', { name: `${day}`, exact: true }).click();
-  }
 }
 
 /** Runs `openPicker`, then chooses a file in the picker that it opens. */

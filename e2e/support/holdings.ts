@@ -1,19 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export async function chooseRadio(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
+import { getButton, openTab } from './screenSteps';
 
 export async function openHoldingsTab(page: Page) {
-  await page.getByRole('tab', { name: /Holdings/ }).click();
+  await openTab(page, 'Holdings');
   await page.getByRole('heading', { name: 'Holdings' }).waitFor();
 }
 

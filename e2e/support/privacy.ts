@@ -3,12 +3,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { pickFile } from './app';
-import { pressButton } from './goalSteps';
+import { openTab, pressButton } from './screenSteps';
 
 export const PASSPHRASE = 'correct horse battery staple';
 
 export async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByText('Privacy mode').waitFor();
 }
 

@@ -1,20 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
+import { getButton } from './screenSteps';
 
 export const PLAN_URL = DEEP_LINK_URLS.plan;
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Starts from Plan, as does `openMonteCarlo`. */
 export function openRetirement(page: Page) {
-  return pressButton(page, /^When could I retire/);
+  return getButton(page, /^When could I retire/).click();
 }
 
 export function openMonteCarlo(page: Page) {
-  return pressButton(page, /^If markets disappoint/);
+  return getButton(page, /^If markets disappoint/).click();
 }
 
 export function getBalanceChart(page: Page) {

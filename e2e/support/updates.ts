@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '../../dev/durations';
 import { runInBackground } from './app';
-import { getButton, getTextbox, openHoldingsTab } from './holdings';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { openHoldingsTab } from './holdings';
+import { getButton, getTextbox } from './screenSteps';
 
 export async function openBulkUpdate(page: Page) {
   await openHoldingsTab(page);

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 
 import { DEEP_LINK_URLS } from '../../../src/config/deepLinkUrls';
 import { PRICE_KINDS } from '../../../src/domain/price';
+import { DAY_MS, MINUTE_MS } from '../../durations';
 import { BILLING_MODES } from '../../fakeBilling';
 import { FAKE_PRICES_GBP, PRICE_SOURCE_MODES } from '../../fakePriceSource';
 import type { FakeServices } from '../../fakeServices';
 import { setUrlParameters } from '../previewOptions';
 import { Buttons, Section, Select } from './controls';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 interface ControlsProps {
   fakes: FakeServices;

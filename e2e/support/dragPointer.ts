@@ -10,7 +10,7 @@ export interface RelativePoint {
  * Presses at the first of `points` and moves through the others. With
  * `shouldRelease: false` the pointer stays down, as during a scrub.
  */
-export async function drag(
+export async function dragPointer(
   locator: Locator,
   points: RelativePoint[],
   { shouldRelease = true, stepCount = 8 } = {},

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { drag } from './drag';
+import { dragPointer } from './dragPointer';
+import { pressButton } from './screenSteps';
 
 const DIAL_POINTS_PER_TURN = 12;
 const DIAL_TRACK_RADIUS = 0.44;
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 export async function completeGoalStep(page: Page) {
   await page.getByLabel('Target', { exact: true }).fill('100000');
@@ -25,14 +22,18 @@ export function turnDial(page: Page, turnCount: number) {
       y: 0.5 - DIAL_TRACK_RADIUS * Math.cos(radians),
     };
   });
-  return drag(page.getByRole('slider', { name: 'Target date' }), points, {
-    stepCount: 2,
-  });
+  return dragPointer(
+    page.getByRole('slider', { name: 'Target date' }),
+    points,
+    {
+      stepCount: 2,
+    },
+  );
 }
 
 /** `x` is a fraction of the slider's width. */
 export function dragSlider(page: Page, x: number) {
-  return drag(page.getByRole('slider', { name: 'Monthly amount' }), [
+  return dragPointer(page.getByRole('slider', { name: 'Monthly amount' }), [
     { x: 0.6, y: 0.5 },
     { x, y: 0.5 },
   ]);

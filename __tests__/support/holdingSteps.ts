@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { seedGoal, seedHolding } from './goalFixtures';
+import { seedGoalWithHoldings } from './goalFixtures';
 import { renderApp, type RenderAppOptions } from './renderApp';
 import { openTab, pressButton } from './screenSteps';
 
@@ -26,10 +26,7 @@ export async function renderHoldingsTab(
   const app = await renderApp({
     ...options,
     async seed(context) {
-      const goal = await seedGoal(context);
-      for (const holding of holdings) {
-        await seedHolding(context, goal, holding);
-      }
+      await seedGoalWithHoldings(context, holdings);
       await options.seed?.(context);
     },
   });

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { pickFile } from './app';
+import { openTab, pressButton } from './screenSteps';
 
 export async function openImport(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page
-    .getByRole('button', { name: /^Import from a spreadsheet/ })
-    .click();
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Import from a spreadsheet/);
   await page.getByText('Bring your history').waitFor();
 }
 
@@ -16,9 +15,8 @@ export async function pickImportFile(
   name = 'Net worth.csv',
 ) {
   await openImport(page);
-  await pickFile(
-    page,
-    () => page.getByRole('button', { name: 'Choose a CSV file' }).click(),
-    { name, content },
-  );
+  await pickFile(page, () => pressButton(page, 'Choose a CSV file'), {
+    name,
+    content,
+  });
 }
