@@ -82,7 +82,7 @@ test('temporary storage is in memory', async () => {
   const TEMP_STORE_MEMORY = 2;
   const database = await openDatabase(createBetterSqliteDriver());
 
-  expect(await query(database, sql`PRAGMA temp_store`)).toEqual([
+  expect(await queryRows(database, sql`PRAGMA temp_store`)).toEqual([
     [TEMP_STORE_MEMORY],
   ]);
 });
