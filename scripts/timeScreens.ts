@@ -31,6 +31,10 @@ interface Usage {
   statementCount: number;
 }
 
+interface StepCost extends Usage {
+  longestTaskMs: number;
+}
+
 const BACK: Step = { role: 'button', label: /^Back$/ };
 const CLOSE: Step = { role: 'button', label: /^Close$/ };
 
@@ -69,6 +73,13 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 const IDLE_INTERVAL_MS = 300;
 const IDLE_CPU_MS = 3;
 
+/** Runs in the page. Chromium reports only the tasks of 50 ms or more. */
+const OBSERVE_LONG_TASKS = `
+  window.longTasksMs = [];
+  new PerformanceObserver(list =>
+    longTasksMs.push(...list.getEntries().map(task => task.duration)),
+  ).observe({ type: 'longtask' });`;
+
 async function readUsage(session: CDPSession, page: Page): Promise<Usage> {
   const { metrics } = await session.send('Performance.getMetrics');
   const taskSeconds = metrics.find(({ name }) => name === 'TaskDuration');
@@ -97,18 +108,20 @@ async function measureStep(
   session: CDPSession,
   page: Page,
   { role, label, amount }: Step,
-): Promise<Usage> {
+): Promise<StepCost> {
   if (amount !== undefined) {
     await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
   }
   await page.getByRole(role, { name: label }).first().hover();
   const before = await waitUntilIdle(session, page);
+  await page.evaluate('longTasksMs = []');
   await page.mouse.down();
   await page.mouse.up();
   const after = await waitUntilIdle(session, page);
   return {
     cpuMs: after.cpuMs - before.cpuMs,
     statementCount: after.statementCount - before.statementCount,
+    longestTaskMs: await page.evaluate('Math.max(0, ...longTasksMs)'),
   };
 }
 
@@ -117,7 +130,7 @@ async function launchApp(page: Page, url: string): Promise<void> {
   await page.getByTestId('net-worth').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
-async function measureSteps(url: string): Promise<Map<Step, Usage[]>> {
+async function measureSteps(url: string): Promise<Map<Step, StepCost[]>> {
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
     // Unlike --jitless, this keeps the WebAssembly that SQLite and Skia need.
@@ -132,20 +145,32 @@ async function measureSteps(url: string): Promise<Map<Step, Usage[]>> {
   page.on('pageerror', error => {
     throw error;
   });
+  await page.addInitScript(OBSERVE_LONG_TASKS);
   const session = await page.context().newCDPSession(page);
   await session.send('Performance.enable', { timeDomain: 'threadTicks' });
   await launchApp(page, `${url}?scenario=large&now=${DEFAULT_NOW}`);
 
-  const usagesByStep = new Map(STEPS.map(step => [step, [] as Usage[]]));
+  const costsByStep = new Map(STEPS.map(step => [step, [] as StepCost[]]));
   for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++) {
     await waitUntilIdle(session, page);
     await launchApp(page, url);
     for (const step of STEPS) {
-      usagesByStep.get(step)?.push(await measureStep(session, page, step));
+      costsByStep.get(step)?.push(await measureStep(session, page, step));
     }
   }
   await browser.close();
-  return usagesByStep;
+  return costsByStep;
+}
+
+function formatCosts(costs: StepCost[]): string[] {
+  const getMedian = (key: keyof StepCost): number =>
+    Math.round(calculateMedian(costs.map(cost => cost[key])));
+  const longestTaskMs = getMedian('longestTaskMs');
+  return [
+    `${getMedian('cpuMs')} ms`,
+    longestTaskMs === 0 ? 'under 50 ms' : `${longestTaskMs} ms`,
+    `${getMedian('statementCount')}`,
+  ];
 }
 
 async function timeScreens(): Promise<void> {
@@ -169,17 +194,13 @@ async function timeScreens(): Promise<void> {
     configFile: VITE_CONFIG_PATH,
     build: { outDir: BUILD_DIRECTORY },
   });
-  const usagesByStep = await measureSteps(server.resolvedUrls?.local[0] ?? '');
+  const costsByStep = await measureSteps(server.resolvedUrls?.local[0] ?? '');
   await server.close();
 
-  printTableHeader(['Screen', 'CPU time', 'SQL statements']);
-  for (const [{ name }, usages] of usagesByStep) {
+  printTableHeader(['Screen', 'CPU time', 'Longest task', 'SQL statements']);
+  for (const [{ name }, costs] of costsByStep) {
     if (name !== undefined) {
-      printTableRow([
-        name,
-        `${calculateMedian(usages.map(usage => usage.cpuMs)).toFixed(0)} ms`,
-        `${calculateMedian(usages.map(usage => usage.statementCount))}`,
-      ]);
+      printTableRow([name, ...formatCosts(costs)]);
     }
   }
 }

@@ -20,7 +20,7 @@ export interface Formatter {
   formatPrice(priceGbp: string): string;
 }
 
-function groupThousands(decimal: string): string {
+export function groupThousands(decimal: string): string {
   const [integerPart = '', fractionPart] = decimal.split('.');
   const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
   return fractionPart === undefined ? grouped : `${grouped}.${fractionPart}`;

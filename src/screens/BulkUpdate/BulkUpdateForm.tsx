@@ -17,6 +17,7 @@ import {
 } from '../../domain/bulkUpdate';
 import type { LedgerError } from '../../domain/ledger/ledgerError';
 import type { ValuedHolding } from '../../domain/valuedHolding';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useLedgerForm } from '../../hooks/useLedgerForm';
 import { useRunOperation } from '../../hooks/useRunOperation';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -58,6 +59,7 @@ export function BulkUpdateForm({
   const { control } = form;
   const [valueInputs] = useState(() => new Map<string, TextInput | null>());
   const canSave = useWatch({ control, name: 'rows', compute: hasInput });
+  const visibleHoldings = useDeferredRows(holdings);
   const rootError = form.formState.errors.root?.message;
 
   async function saveUpdates(updates: HoldingUpdate[]): Promise<void> {
@@ -82,7 +84,7 @@ export function BulkUpdateForm({
       <FormLayout footer={footer}>
         <View style={styles.list}>
           <ListCard>
-            {holdings.map((holding, index) => (
+            {visibleHoldings.map((holding, index) => (
               <BulkUpdateRow
                 key={holding.id}
                 control={control}

@@ -12,6 +12,7 @@ import type { Goal } from '../../domain/goal';
 import { toNetWorthPence } from '../../domain/holding';
 import { isGoalInclusionAmbiguous } from '../../domain/holdingRules';
 import type { ValuedHolding } from '../../domain/valuedHolding';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHoldings } from '../../hooks/useHoldings';
 import { styles } from './styles';
@@ -33,8 +34,10 @@ export function HoldingPicker({
   const { data: allHoldings = [] } = useHoldings();
   const { field } = useController({ control, name: 'holdingIds' });
   const goalType = useWatch({ control, name: 'type' });
-  const holdings = allHoldings.filter(
-    holding => holding.archivedAt === null && holding.goalId !== goalId,
+  const holdings = useDeferredRows(
+    allHoldings.filter(
+      holding => holding.archivedAt === null && holding.goalId !== goalId,
+    ),
   );
 
   function renderHolding(holding: ValuedHolding): ReactNode {

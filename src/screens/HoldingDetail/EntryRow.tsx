@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { shallowEqual } from 'react-redux';
 
 import { CardSegment } from '../../components/Card/CardSegment';
 import { Icon } from '../../components/Icon/Icon';
@@ -136,4 +137,14 @@ function EntryRowView({
   );
 }
 
-export const EntryRow = memo(EntryRowView);
+/** A new entry shifts the list, so a refetch gives every row a new object. */
+function arePropsEqual(
+  { entry: previousEntry, ...previousProps }: EntryRowProps,
+  { entry, ...props }: EntryRowProps,
+): boolean {
+  return (
+    shallowEqual(previousEntry, entry) && shallowEqual(previousProps, props)
+  );
+}
+
+export const EntryRow = memo(EntryRowView, arePropsEqual);

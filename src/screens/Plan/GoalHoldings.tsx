@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
@@ -11,6 +11,7 @@ import { Text } from '../../components/Text/Text';
 import type { GoalPlan } from '../../domain/goalPlan';
 import { toNetWorthPence } from '../../domain/holding';
 import type { ValuedHolding } from '../../domain/valuedHolding';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRunOperation } from '../../hooks/useRunOperation';
 import { useToast } from '../../hooks/useToast';
@@ -22,10 +23,32 @@ interface HoldingGroupProps {
   holdings: readonly ValuedHolding[];
 }
 
-function HoldingGroup({ title, holdings }: HoldingGroupProps): ReactNode {
+function HoldingSwitchView({ holding }: { holding: ValuedHolding }): ReactNode {
+  const { id, name, category, valuePence, countsTowardGoal } = holding;
   const { formatPounds } = useFormatter();
   const runOperation = useRunOperation();
   const { showSaveErrorToast } = useToast();
+
+  return (
+    <SwitchRow
+      title={name}
+      subtitle={formatPounds(toNetWorthPence(category, valuePence))}
+      leading={<CategoryBadge category={category} />}
+      isOn={countsTowardGoal}
+      onChange={isOn =>
+        runOperation(setCountsTowardGoal, {
+          holdingId: id,
+          countsTowardGoal: isOn,
+        }).catch(showSaveErrorToast)
+      }
+    />
+  );
+}
+
+const HoldingSwitch = memo(HoldingSwitchView);
+
+function HoldingGroup({ title, holdings }: HoldingGroupProps): ReactNode {
+  const rows = useDeferredRows(holdings);
 
   if (holdings.length === 0) {
     return null;
@@ -34,23 +57,9 @@ function HoldingGroup({ title, holdings }: HoldingGroupProps): ReactNode {
     <>
       <Heading title={title} />
       <ListCard>
-        {holdings.map(
-          ({ id, name, category, valuePence, countsTowardGoal }) => (
-            <SwitchRow
-              key={id}
-              title={name}
-              subtitle={formatPounds(toNetWorthPence(category, valuePence))}
-              leading={<CategoryBadge category={category} />}
-              isOn={countsTowardGoal}
-              onChange={isOn =>
-                runOperation(setCountsTowardGoal, {
-                  holdingId: id,
-                  countsTowardGoal: isOn,
-                }).catch(showSaveErrorToast)
-              }
-            />
-          ),
-        )}
+        {rows.map(holding => (
+          <HoldingSwitch key={holding.id} holding={holding} />
+        ))}
       </ListCard>
     </>
   );

@@ -6,6 +6,7 @@ import { SwitchRow } from '../../components/ListRow/SwitchRow';
 import { Text } from '../../components/Text/Text';
 import { isLiability, toNetWorthPence } from '../../domain/holding';
 import type { RetirementHolding } from '../../domain/retirementInputs';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useFormatter } from '../../hooks/useFormatter';
 
 const BALANCE_LABELS: Record<RetirementHolding['balance'], string> = {
@@ -26,6 +27,7 @@ export function IncludedHoldings({
   onChange,
 }: IncludedHoldingsProps): ReactNode {
   const { formatPounds } = useFormatter();
+  const rows = useDeferredRows(holdings);
   return (
     <>
       <Heading title="What’s included" />
@@ -34,7 +36,7 @@ export function IncludedHoldings({
           ? 'Nothing yet. Add your savings and pensions on the Holdings tab.'
           : 'Property, vehicles and mortgages are always left out.'}
       </Text>
-      {holdings.map(({ holding, balance, isIncluded }) => {
+      {rows.map(({ holding, balance, isIncluded }) => {
         const { id, category, name, valuePence } = holding;
         const label = isLiability(category) ? 'Debt' : BALANCE_LABELS[balance];
         return (

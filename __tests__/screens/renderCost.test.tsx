@@ -1,13 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
+import { seedGoal, seedHolding } from '../support/goalFixtures';
 import {
   fireLayout,
   startSliderDrag,
   startDrag,
   turnDial,
 } from '../support/goalGestures';
+import {
+  expectHoldingValue,
+  renderHoldingDetail,
+} from '../support/holdingFlows';
 import { renderApp } from '../support/renderApp';
-import { openTab, pressButton } from '../support/screenSteps';
+import { renderPlan } from '../support/renderPlan';
+import {
+  expectText,
+  fillFields,
+  openTab,
+  pressButton,
+  submitForm,
+  toggleSwitch,
+} from '../support/screenSteps';
 
 const CHART_WIDTH = 390;
 const MAX_RENDERED_VIEW_COUNT = 60;
@@ -101,5 +114,51 @@ describe.each([
 
     expect(viewCount).toBeGreaterThan(0);
     expect(viewCount).toBeLessThanOrEqual(MAX_RENDERED_VIEW_COUNT);
+  });
+});
+
+async function recordPayment(amount: string) {
+  await pressButton('Pay in or out');
+  await fillFields({ Amount: amount });
+  await submitForm();
+}
+
+test('a payment renders no earlier entry', async () => {
+  await renderHoldingDetail([{ name: 'Savings', balancePence: 1_000_00 }]);
+  const getOpeningProps = () => screen.getByText('Starting value').props;
+  // The newest row has the card's corners, so the opening must not be it.
+  await recordPayment('10');
+  const propsBefore = getOpeningProps();
+
+  await recordPayment('20');
+
+  await expectHoldingValue('£1,030');
+  expect(getOpeningProps()).toBe(propsBefore);
+});
+
+describe('Plan with 20 holdings', () => {
+  beforeEach(() =>
+    renderPlan({
+      async seed(context) {
+        const goal = await seedGoal(context);
+        for (let number = 1; number <= 20; number++) {
+          await seedHolding(context, goal, { name: `Pot ${number}` });
+        }
+      },
+    }),
+  );
+
+  test('lists all of them', async () => {
+    await expectText('Pot 20');
+  });
+
+  test('renders no other row when one is switched off', async () => {
+    const getOtherProps = () => screen.getByText('Pot 1').props;
+    const propsBefore = getOtherProps();
+
+    await toggleSwitch(/^Pot 3,/);
+
+    await expectText('Not counted');
+    expect(getOtherProps()).toBe(propsBefore);
   });
 });
