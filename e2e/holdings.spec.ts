@@ -43,6 +43,20 @@ test('an entry deleted by a swipe returns with Undo', async ({ page }) => {
   await expect(value).toHaveText('£5,100');
 });
 
+test('a toast blocks neither the add button nor the tabs', async ({ page }) => {
+  await openApp(page, { scenario: 'saver' });
+  await openHolding(page, 'Easy access saver');
+  await getButton(page, 'Pay in or out').click();
+  await getTextbox(page, 'Amount').fill('100');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Add a holding').click({ trial: true });
+  await page.getByRole('tab', { name: /Plan/ }).click({ trial: true });
+
+  await expect(getButton(page, 'Undo')).toBeVisible();
+});
+
 test('scrubbing the chart replaces the headline until release', async ({
   page,
 }) => {

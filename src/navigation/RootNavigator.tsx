@@ -16,6 +16,7 @@ import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { useTheme } from '../hooks/useTheme';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { sizes, spacing } from '../styles/tokens';
 import type { Presentation } from './routes/routeTable';
 import { stackRoutes } from './routes/stackRoutes';
 import { renderSheetLayout, SHEET_OPTIONS } from './SheetLayout';
@@ -47,9 +48,11 @@ function renderRoutes(presentation: Presentation): ReactNode {
     ));
 }
 
-function getToastOffset(routeName: string): number {
+/** Keeps a toast's Undo clear of the tab bar, the add button and a footer. */
+function getToastOffset(routeName: string, focusedRouteName?: string): number {
   if (routeName === 'Tabs') {
-    return TAB_BAR_HEIGHT;
+    const hasAddButton = focusedRouteName === 'Holdings';
+    return TAB_BAR_HEIGHT + (hasAddButton ? sizes.addButton + spacing.xl : 0);
   }
   const isCard = Object.entries(stackRoutes).some(
     ([name, route]) => name === routeName && route.presentation === 'card',
@@ -85,6 +88,7 @@ function RootStack({ hasGoal }: { hasGoal: boolean }): ReactNode {
     setToastOffset(
       getToastOffset(
         navigationRef.getRootState()?.routes.at(-1)?.name ?? 'Tabs',
+        navigationRef.getCurrentRoute()?.name,
       ),
     );
   }

@@ -22,6 +22,7 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   badge: 40,
+  addButton: 56,
 } as const;
 
 export const durationsMs = {

@@ -48,13 +48,11 @@ function ToastView({
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={styles.container}>
-      <Animated.View
-        style={[
-          styles.toast,
-          { marginBottom: insets.bottom + bottomOffset + spacing.md },
-          animatedStyle,
-        ]}>
+      style={[
+        styles.container,
+        { marginBottom: insets.bottom + bottomOffset + spacing.md },
+      ]}>
+      <Animated.View style={[styles.toast, animatedStyle]}>
         <Text color="tileText" style={styles.message}>
           {message}
         </Text>

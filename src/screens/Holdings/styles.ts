@@ -1,12 +1,10 @@
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { radii, SCREEN_MARGIN, spacing } from '../../styles/tokens';
-
-const ADD_BUTTON_SIZE = 56;
+import { radii, SCREEN_MARGIN, sizes, spacing } from '../../styles/tokens';
 
 export const themedStyles = createThemedStyles(({ colors, shadows }) => ({
   listContent: {
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.xl,
+    paddingBottom: sizes.addButton + 2 * spacing.xl,
   },
   listHeader: { gap: spacing.sm },
   firstSectionHeading: { gap: spacing.xs, paddingTop: spacing.sm },
@@ -21,8 +19,8 @@ export const themedStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   addButtonFace: {
-    width: ADD_BUTTON_SIZE,
-    height: ADD_BUTTON_SIZE,
+    width: sizes.addButton,
+    height: sizes.addButton,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
