@@ -175,16 +175,22 @@ export function* findConfidentStopAgeInSlices(
 
 /**
  * A goal's balance is linear in the monthly amount, so each path keeps its
- * cumulative factors and its required amount needs no search.
+ * cumulative factors and its required amount needs no search. Returns each
+ * path's closing balance.
  */
 function advanceGoalPaths(
   paths: readonly PeriodReturn[],
   returns: readonly PeriodReturn[],
-): void {
-  returns.forEach(({ growthFactor, annuityFactor }, index) => {
+  { currentPence, monthlyPence }: GoalSimulationInputs,
+): number[] {
+  return returns.map(({ growthFactor, annuityFactor }, index) => {
     const path = paths[index] as PeriodReturn;
-    path.growthFactor *= growthFactor;
-    path.annuityFactor = path.annuityFactor * growthFactor + annuityFactor;
+    const totalGrowthFactor = path.growthFactor * growthFactor;
+    const totalAnnuityFactor =
+      path.annuityFactor * growthFactor + annuityFactor;
+    path.growthFactor = totalGrowthFactor;
+    path.annuityFactor = totalAnnuityFactor;
+    return currentPence * totalGrowthFactor + monthlyPence * totalAnnuityFactor;
   });
 }
 
@@ -201,8 +207,6 @@ export function* simulateGoalPathsInSlices(
     growthFactor: 1,
     annuityFactor: 0,
   }));
-  const calculateBalancePence = (path: PeriodReturn): number =>
-    currentPence * path.growthFactor + inputs.monthlyPence * path.annuityFactor;
   const calculateRequiredPence = (path: PeriodReturn): number =>
     (inputs.targetPence - currentPence * path.growthFactor) /
     path.annuityFactor;
@@ -215,8 +219,8 @@ export function* simulateGoalPathsInSlices(
       stepMonthCount === 12
         ? sampleYearlyReturns
         : createReturnSampler(inputs, stepMonthCount);
-    advanceGoalPaths(paths, sampleReturns(startMonth / 12));
-    const balances = paths.map(calculateBalancePence);
+    const returns = sampleReturns(startMonth / 12);
+    const balances = advanceGoalPaths(paths, returns, inputs);
     bands.push(calculateBand(startMonth + stepMonthCount, balances));
   }
 
