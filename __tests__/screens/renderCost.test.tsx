@@ -10,7 +10,7 @@ import {
 import {
   expectHoldingValue,
   renderHoldingDetail,
-} from '../support/holdingFlows';
+} from '../support/holdingSteps';
 import { renderApp } from '../support/renderApp';
 import { renderPlan } from '../support/renderPlan';
 import {
