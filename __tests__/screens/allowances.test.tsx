@@ -5,8 +5,8 @@ import {
   renderAllowances,
   typeContribution,
 } from '../support/renderAllowances';
-import { createAllowanceSeed } from '../support/seedAllowanceHoldings';
 import { pressButton } from '../support/screenSteps';
+import { createAllowanceSeed } from '../support/seedAllowanceHoldings';
 
 test('a free user sees the paywall card and no figures', async () => {
   await renderAllowances({ isPro: false });

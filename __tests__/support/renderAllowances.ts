@@ -2,8 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { DEEP_LINK_URLS } from '../../src/config/deepLinkUrls';
 import { renderApp, type RenderAppOptions } from './renderApp';
-import { createAllowanceSeed } from './seedAllowanceHoldings';
 import { pressButton } from './screenSteps';
+import { createAllowanceSeed } from './seedAllowanceHoldings';
 
 /** Renders the app on the Allowances tab, by default for a Pro user. */
 export async function renderAllowances(options: RenderAppOptions = {}) {
