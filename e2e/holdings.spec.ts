@@ -43,6 +43,36 @@ test('an entry deleted by a swipe returns with Undo', async ({ page }) => {
   await expect(value).toHaveText('£5,100');
 });
 
+test('the second tap of a double tap on Save cannot reach Undo', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'firstDay' });
+  await openHolding(page, 'Easy access saver');
+  await getButton(page, 'Pay in or out').click();
+  await getTextbox(page, 'Amount').fill('100');
+  // Runs in the page, because a round trip could outlast the guard.
+  const isUndoTappable = page.evaluate(
+    () =>
+      new Promise(resolve => {
+        new MutationObserver(() => {
+          const undo = document.querySelector('[aria-label="Undo"]');
+          if (undo) {
+            const { x, y, width, height } = undo.getBoundingClientRect();
+            resolve(
+              undo.contains(
+                document.elementFromPoint(x + width / 2, y + height / 2),
+              ),
+            );
+          }
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+
+  await getButton(page, 'Save').click();
+
+  expect(await isUndoTappable).toBe(false);
+});
+
 test('a toast blocks neither the add button nor the tabs', async ({ page }) => {
   await openApp(page, { scenario: 'saver' });
   await openHolding(page, 'Easy access saver');

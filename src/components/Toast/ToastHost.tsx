@@ -13,6 +13,7 @@ import { announceMessage } from '../../utils/announceMessage';
 import { Overlay } from '../Overlay/Overlay';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { getToastTimeoutMs } from './getToastTimeoutMs';
 import { themedStyles } from './styles';
 
@@ -70,6 +71,7 @@ function ToastView({
             </Text>
           </Touchable>
         )}
+        <DoubleTapGuard toast={toast} />
       </Animated.View>
     </KeyboardStickyView>
   );

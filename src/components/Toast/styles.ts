@@ -21,6 +21,7 @@ export const themedStyles = createThemedStyles(
       paddingVertical: spacing.md,
       pointerEvents: 'none',
     },
+    doubleTapGuard: { position: 'absolute', inset: 0 },
     action: {
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
